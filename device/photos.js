@@ -2,16 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { DeviceError } from '@/device/errors';
 import { download, upload } from '@/device/transfer';
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.7;
 
+// The camera asks for its own permissions, and Android's photo picker needs none.
 const PICKERS = {
-	async camera() {
-		const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-		return granted ? ImagePicker.launchCameraAsync() : null;
-	},
+	camera: () =>
+		ImagePicker.launchCameraAsync().catch((cause) => {
+			const denied = cause.code === 'ERR_USER_REJECTED_PERMISSIONS';
+			throw denied ? new DeviceError('camera_denied', { cause }) : cause;
+		}),
 	gallery: () => ImagePicker.launchImageLibraryAsync(),
 };
 
@@ -22,27 +25,47 @@ async function shrinkToJpeg({ uri, width, height }) {
 	}
 	const image = await context.renderAsync();
 	const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+	// Bitmaps are large, and a cheap phone cannot wait for the garbage collector.
+	context.release();
+	image.release();
 	return saved.uri;
 }
 
 /** Case story photos, each known by a name such as `<uuid>.jpg` and kept on `disk`. */
 export function createPhotos(disk) {
-	async function keep(result) {
-		const picture = result?.assets?.[0];
+	async function keep(pickerResult) {
+		const picture = pickerResult?.assets?.[0];
 		if (!picture) return null;
 		const name = `${randomUUID()}.jpg`;
-		await disk.adoptPhoto(name, await shrinkToJpeg(picture));
+		await disk.keepPhoto(name, await disk.open(await shrinkToJpeg(picture)));
 		return name;
 	}
 
 	return {
+		/** Takes a picture from the 'camera' or 'gallery'. Gives its name, or null if she backs out. */
 		pick: async (source) => keep(await PICKERS[source]()),
+
+		/** The name of a picture taken while Android had closed the app, once; otherwise null. */
 		recover: async () => keep(await ImagePicker.getPendingResultAsync()),
+
+		/** An address that an Image can show, or null if the photo is not on this phone. */
 		uri: disk.photoUri,
+
 		remove: disk.removePhoto,
-		upload: async (name, request) => upload({ photo: await disk.photo(name) }, request),
+
+		/** Sends the photo as the form part `photo`. Gives `{ status, body }`. */
+		async upload(name, request) {
+			const photo = await disk.photo(name);
+			if (!photo) throw new DeviceError('photo_missing');
+			return upload({ photo }, request);
+		},
+
+		/** Brings a photo from the server, keeps it only if it is whole, and gives its address. */
 		async download(name, request) {
-			await download(request, (bytes) => disk.writePhoto(name, bytes));
+			await disk.keepPhoto(
+				name,
+				await disk.receive(randomUUID(), (write) => download(request, write)),
+			);
 			return disk.photoUri(name);
 		},
 	};

@@ -1,27 +1,28 @@
 import { createStore, del, get, set } from 'idb-keyval';
 
-const store = createStore('gramlekha-photos', 'values');
+const photos = createStore('gramlekha-photos', 'values');
 
-const photo = (name) => get(name, store);
-const toBlob = (bytes) => new Response(bytes).blob();
-
-async function writePhoto(name, bytes) {
-	await set(name, new File([await toBlob(bytes)], name, { type: 'image/jpeg' }), store);
-}
+const open = async (uri) => (await fetch(uri)).blob();
+const photo = async (name) => (await get(name, photos)) ?? null;
 
 /** device/disk.js for a browser: photos sit in IndexedDB, and a shared file is a download. */
 export const disk = {
+	open,
+	copy: async (uri, name) => new File([await open(uri)], name),
+	async receive(name, produce) {
+		const chunks = [];
+		await produce((bytes) => chunks.push(bytes));
+		return new File(chunks, name);
+	},
+	async share(file) {
+		const link = document.createElement('a');
+		Object.assign(link, { href: URL.createObjectURL(file), download: file.name }).click();
+	},
+	keepPhoto: (name, file) => set(name, new File([file], name, { type: 'image/jpeg' }), photos),
 	photo,
 	async photoUri(name) {
 		const file = await photo(name);
-		return file ? URL.createObjectURL(file) : null;
+		return file && URL.createObjectURL(file);
 	},
-	adoptPhoto: async (name, uri) => writePhoto(name, (await fetch(uri)).body),
-	writePhoto,
-	removePhoto: (name) => del(name, store),
-	pickedFile: ({ file }) => file,
-	async share(name, bytes) {
-		const href = URL.createObjectURL(await toBlob(bytes));
-		Object.assign(document.createElement('a'), { href, download: name }).click();
-	},
+	removePhoto: (name) => del(name, photos),
 };
