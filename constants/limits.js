@@ -13,6 +13,7 @@ export const LIMITS = {
 	memberList: 500,
 	storyPhotos: 3,
 	photoBytes: 5 * MB,
+	bodyBytes: MB,
 	pushChanges: 500,
 	pushBytes: 5 * MB,
 	pullPage: 2000,

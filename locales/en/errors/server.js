@@ -3,6 +3,7 @@ export default {
 	timeout: 'The server took too long to answer. Try again.',
 	bad_reply: 'The answer did not come from the server. This Wi-Fi may need a login.',
 	server_error: 'Something went wrong on the server. Try again later.',
+	database_down: 'The server cannot reach its database.',
 	bad_request: 'The request could not be read.',
 	https_required: 'This server answers over HTTPS only.',
 	wrong_password: 'The e-mail or password is wrong.',

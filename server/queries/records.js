@@ -1,0 +1,46 @@
+import { ENTITIES, ENTITY_NAMES } from '../../schemas/entities.js';
+import { acrossTables } from '../tables.js';
+
+const REGISTER_NAMES = ENTITY_NAMES.filter((name) => !ENTITIES[name].reviewed);
+
+const wholeRecords = (entities, conditionOf) =>
+	acrossTables(
+		entities,
+		({ entity, name, selectList }) => `
+			SELECT '${entity}' AS entity, project_id <> $1 AS foreign,
+				(SELECT to_json(shown) FROM (SELECT ${selectList}) shown) AS record
+			FROM ${name} WHERE ${conditionOf(entity)}`,
+	);
+
+const BY_ID = wholeRecords(ENTITY_NAMES, () => 'id = ANY ($2::uuid[])');
+
+/** `{ entity, record, foreign }` for each id in use; `foreign` marks another project's. */
+export const findRecords = async (db, projectId, ids) =>
+	(await db.query(BY_ID, [projectId, ids])).rows;
+
+const REFERENCED = acrossTables(
+	REGISTER_NAMES,
+	({ entity, name }) => `
+		SELECT '${entity}' AS entity, json_build_object('id', id, 'villageId', village_id) AS record
+		FROM ${name} WHERE project_id = $1 AND id = ANY ($2::uuid[])`,
+);
+
+/** Like `findRecords`, for registers that are only pointed to: just their id and village. */
+export const findReferenced = async (db, projectId, ids) =>
+	ids.length === 0 ? [] : (await db.query(REFERENCED, [projectId, ids])).rows;
+
+const THEIR_MEMBERS = 'ARRAY(SELECT id FROM members WHERE household_id = ANY ($2::uuid[]))';
+const DEPENDS = {
+	member: 'household_id = ANY ($2::uuid[])',
+	collective: `member_ids && ${THEIR_MEMBERS}`,
+	cohort: `member_ids && ${THEIR_MEMBERS}`,
+	entry: `subject_id = ANY ($2::uuid[] || ${THEIR_MEMBERS})`,
+};
+const DEPENDENTS = wholeRecords(
+	Object.keys(DEPENDS),
+	(entity) => `project_id = $1 AND ${DEPENDS[entity]}`,
+);
+
+/** The members and entries of these records, and those members' entries and groups. */
+export const findDependents = async (db, projectId, ids) =>
+	ids.length === 0 ? [] : (await db.query(DEPENDENTS, [projectId, ids])).rows;

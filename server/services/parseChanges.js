@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../../constants/limits.js';
+import { ENTITY_NAMES, recordSchema } from '../../schemas/entities.js';
+import { orRequired } from '../../schemas/fields.js';
+import { firstProblem } from '../../schemas/rules.js';
+import { invalid, tooLarge } from '../errors.js';
+
+const envelopeSchema = z.object({
+	changeId: z.string(orRequired('invalid_id')).regex(/^[!-~]{1,100}$/, 'invalid_id'),
+	entity: z.enum(ENTITY_NAMES, orRequired('unknown_option')),
+	baseUpdatedAt: z.iso.datetime({ offset: true, error: 'date_format' }).nullish(),
+});
+
+function parseChange(change, rules) {
+	const id = typeof change?.record?.id === 'string' ? change.record.id : null;
+	const envelope = envelopeSchema.safeParse(change);
+	if (!envelope.success) return { id, problem: firstProblem(envelope.error) };
+
+	const { changeId, entity, baseUpdatedAt } = envelope.data;
+	const { data: record, error } = recordSchema(entity, rules).safeParse(change.record);
+	return { id, changeId, entity, baseUpdatedAt, record, problem: error && firstProblem(error) };
+}
+
+/** Reads a push's changes. Each gets a clean `record` or a `problem` of its own. */
+export function parseChanges(changes, rules) {
+	if (!Array.isArray(changes)) throw invalid('required', { field: 'changes' });
+	if (changes.length > LIMITS.pushChanges) throw tooLarge('too_many_changes');
+	return changes.map((change) => parseChange(change, rules));
+}
