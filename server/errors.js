@@ -4,7 +4,7 @@ import { resources } from '../locales/index.js';
 import { firstProblem } from '../schemas/rules.js';
 
 const texts = createInstance();
-await texts.init({ resources, lng: 'en', interpolation: { escapeValue: false } });
+texts.init({ resources, lng: 'en', initAsync: false, interpolation: { escapeValue: false } });
 
 /** A problem as the API words it. `params` fill the message and let the app translate it. */
 export const describeProblem = ({ code, field, params }) => ({

@@ -1,9 +1,7 @@
 import { isReviewer } from '../../schemas/account.js';
 import { forbidden } from '../errors.js';
 import { identify } from '../services/signIns.js';
-
-/** The bearer token of a request, or an empty text. */
-export const tokenOf = (req) => /^Bearer (.+)$/i.exec(req.get('authorization'))?.[1] ?? '';
+import { tokenOf } from './bearer.js';
 
 /** Sets `req.caller`, read afresh so that a change of role or villages holds at once. */
 export const requireSignIn = (deps) => async (req, _res, next) => {

@@ -1,9 +1,4 @@
-import { z } from 'zod';
-
-import { LIMITS } from '../../constants/limits.js';
-import { idSchema } from '../../schemas/fields.js';
 import { inSnapshot } from '../database.js';
-import { parseInput } from '../errors.js';
 import { readHead } from '../queries/counters.js';
 import {
 	countChanged,
@@ -12,28 +7,10 @@ import {
 	readChangedSetup,
 } from '../queries/feed.js';
 import { listDeparted } from '../queries/moves.js';
-import { readCursor, scopeName, writeCursor } from './cursor.js';
+import { writeCursor } from './cursor.js';
+import { readPullQuery } from './pullQuery.js';
 
 const BEGINNING = { after: 0, setupAfter: 0, remaining: 0 };
-
-const querySchema = z.object({
-	limit: z.preprocess(
-		(text) => (text ? Number(text) : LIMITS.pullPage),
-		z.int('page_limit').min(1).max(LIMITS.pullPage),
-	),
-	villages: z
-		.string()
-		.transform((text) => text.split(',').filter(Boolean))
-		.pipe(z.array(idSchema))
-		.optional(),
-});
-
-/** A pull's `cursor`, `limit`, and those of the asked villages that are the caller's. */
-export function readPullQuery(query, allowedVillageIds) {
-	const { limit, villages } = parseInput(querySchema, query);
-	const villageIds = allowedVillageIds.filter((id) => villages?.includes(id) ?? true);
-	return { cursor: readCursor(query.since), limit, villageIds, scope: scopeName(villageIds) };
-}
 
 function restartOf({ cursor, scope }, head) {
 	if (cursor && !head.remembers) return 'restored';
