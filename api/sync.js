@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { ENTITY_NAMES } from '../schemas/entities.js';
+import { addressOf, ApiError, expectShape, readReply } from './client.js';
+
+const PHOTO_TIMEOUT_MS = 180_000;
+
+const id = z.string();
+const copySchema = z.object({ id, villageId: id, updatedAt: z.string() });
+
+const pushSchema = z.object({
+	results: z.array(
+		z.discriminatedUnion('result', [
+			z.object({ result: z.literal('synced'), updatedAt: z.string() }),
+			z.object({ result: z.literal('conflict'), server: copySchema }),
+			z.object({ result: z.literal('rejected'), reason: z.object({ code: z.string() }) }),
+		]),
+	),
+	cursor: z.string().nullish(),
+});
+
+const pullSchema = z.object({
+	records: z
+		.object(Object.fromEntries(ENTITY_NAMES.map((name) => [name, z.array(copySchema).optional()])))
+		.catchall(z.array(z.object({ id }))),
+	removed: z.array(id),
+	cursor: z.string(),
+	more: z.boolean(),
+	remaining: z.number(),
+	restart: z.enum(['scope', 'restored']).nullish(),
+	serverTime: z.iso.datetime(),
+});
+
+const answersEach = (changes, results) =>
+	results.length === changes.length &&
+	results.every((result, index) => result.id === changes[index].record.id);
+
+/** The requests of a sync. `photos` is the device's photo store. */
+export const syncApi = (client, photos) => ({
+	async push({ since, changes }, signal) {
+		const { data } = await client.post('/sync/push', { since, changes }, { signal });
+		const { results } = expectShape(pushSchema, data);
+		if (!answersEach(changes, results)) throw new ApiError({ code: 'bad_reply' });
+		return data;
+	},
+
+	/** Leaving out `villageIds` asks for all of the user's villages. */
+	async pull({ since, limit, villageIds }, signal) {
+		const params = { since, limit, villages: villageIds?.join(',') };
+		const { data } = await client.get('/sync/pull', { params, signal });
+		return expectShape(pullSchema, data);
+	},
+
+	/** Does nothing for a photo that another phone took, since that phone sends it. */
+	async uploadPhoto(storyId, name) {
+		const address = addressOf(client, `/stories/${storyId}/photos`);
+		if (!(await photos.uri(name))) return;
+		const reply = await photos
+			.upload(name, { ...address, timeout: PHOTO_TIMEOUT_MS })
+			.catch(({ message }) => Promise.reject(new ApiError({ code: 'unreachable', message })));
+		readReply(client, reply);
+	},
+});
