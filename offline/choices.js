@@ -1,0 +1,44 @@
+/** What the user can decide about a conflict or a rejection. A second tap does nothing. */
+import { changedFields } from '../schemas/entities.js';
+import { closeChange, putChange, removeChange, withRecord } from './changes.js';
+import { copyOf } from './copies.js';
+import { putDraft, readDraft } from './drafts.js';
+import { UNSENT } from './layout.js';
+import { mergeRecords } from './merge.js';
+
+/** Sends her changes again, laid over the server's newest copy. */
+export function keepMine(tx, id) {
+	const { server, ...change } = tx.get(UNSENT, id) ?? {};
+	if (!server) return;
+	const { entity, opened, record: mine } = change;
+	const record = mergeRecords(entity, { opened, mine, theirs: server });
+	putChange(tx, { ...withRecord(change, record), opened: server, base: server.updatedAt });
+}
+
+/** Gives up her side of a conflict. */
+export function takeServer(tx, id) {
+	const change = tx.get(UNSENT, id);
+	if (change?.server) closeChange(tx, change, change.server);
+}
+
+/** Sends a rejected change again as it is. */
+export function retry(tx, id) {
+	const { rejection, ...change } = tx.get(UNSENT, id) ?? {};
+	if (rejection) putChange(tx, change);
+}
+
+/** Takes a rejected change out of the queue and keeps what she typed as a draft. */
+export async function withdraw(tx, id) {
+	const change = tx.get(UNSENT, id);
+	if (!change?.rejection) return;
+	const { entity, record, base, accepted } = change;
+	const copy = await copyOf(tx, entity, record);
+	if (copy && !accepted) closeChange(tx, change, copy);
+	else removeChange(tx, change);
+
+	const values = { ...record, status: 'active' };
+	const opened = base && change.opened ? { ...change.opened, updatedAt: base } : null;
+	const hasTyping = accepted || !opened || changedFields(entity, opened, values).length > 0;
+	// A draft that is already there was typed after this change, so it holds the newer words.
+	if (hasTyping && !(await readDraft(tx, id))) putDraft(tx, { id, entity, values, opened });
+}

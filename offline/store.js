@@ -1,0 +1,113 @@
+import { rulesFor } from '../schemas/rules.js';
+import { dateIn } from '../lib/dates.js';
+import { photosLeft, queueOf, syncStateOf } from './changes.js';
+import { keepMine, retry, takeServer, withdraw } from './choices.js';
+import { openDatabase } from './database.js';
+import { putDraft, readDraft, readDrafts, removeDraft } from './drafts.js';
+import { StoreError } from './errors.js';
+import { LAYOUT_VERSION, START_UP, UNSENT } from './layout.js';
+import { createOverlay } from './overlay.js';
+import { remember } from './remember.js';
+import { saveRecord, settleLocation } from './save.js';
+import { pickVillages, readSetup, setupSources } from './setup.js';
+import { stampVersion, stateOf } from './state.js';
+import { bestTime } from './time.js';
+import { SYNC_WANTED } from './topics.js';
+
+/** A value as storage will give it back, and safe from a form that goes on changing it. */
+const snapshot = (value) => JSON.parse(JSON.stringify(value));
+
+/** What the unsynced count counts: a household with its members is one. */
+export const countedIdOf = ({ entity, record }) =>
+	entity === 'member' ? record.householdId : record.id;
+
+/**
+ * Opens one user's records on this phone. Nothing here waits for the network, and a write has
+ * reached storage when its promise resolves. docs/sync.md lists the methods.
+ */
+export async function openStore({ storage, clock, newId, user, project }) {
+	const db = openDatabase(storage, user.id);
+	await db.read((reader) => reader.load(START_UP));
+	if (stateOf(db).version > LAYOUT_VERSION) throw new StoreError('app_outdated');
+
+	const session = { user, project };
+	const launchId = newId();
+	const overlay = createOverlay({ userId: user.id, launchId });
+
+	const reading =
+		(read) =>
+		(...args) =>
+			db.read((reader) => read(reader, ...args));
+	const writing =
+		(write, ...topics) =>
+		(...args) => {
+			const given = args.map((arg) => arg && snapshot(arg));
+			return db.write(async (tx) => {
+				stampVersion(tx);
+				await write(tx, ...given);
+				tx.announce(...topics);
+			});
+		};
+
+	const setup = remember(
+		() => setupSources(db),
+		() => readSetup(db, session),
+	);
+	const now = () => bestTime(clock.now(), stateOf(db).clockCheck);
+	const rules = remember(
+		() => [setup(), dateIn(setup().project.settings.timeZone, now())],
+		() => rulesFor({ ...setup(), now: now() }),
+	);
+
+	const describe = (change) => ({
+		entity: change.entity,
+		record: overlay.viewOf(change),
+		syncState: syncStateOf(change),
+		rejection: change.rejection,
+		server: change.server,
+		opened: change.opened,
+		photosLeft: change.accepted ? photosLeft(change).length : 0,
+	});
+	const fromQueue = (compute) => remember(() => [db.all(UNSENT)], compute);
+
+	const save = writing(async (tx, edits, { draftId, locate = [] } = {}) => {
+		for (const edit of edits) {
+			await saveRecord(tx, edit, locate.includes(edit.record.id) ? launchId : undefined);
+		}
+		if (draftId) await removeDraft(tx, draftId);
+	}, SYNC_WANTED);
+
+	return {
+		subscribe: db.subscribe,
+		setup,
+		rules,
+		list: reading(overlay.list),
+		get: reading(overlay.get),
+		months: (entity) => overlay.months(db, entity),
+		latestMonths: reading(overlay.latestMonths),
+		returned: reading(overlay.returned),
+
+		save,
+		settleLocation: writing(settleLocation, SYNC_WANTED),
+		retire: (entity, record) =>
+			save([{ entity, record: { ...record, status: 'retired' }, opened: record }], {
+				draftId: record.id,
+			}),
+
+		drafts: reading(readDrafts),
+		getDraft: reading(readDraft),
+		putDraft: writing(putDraft),
+		removeDraft: writing(removeDraft),
+
+		unsent: fromQueue(() => queueOf(db).map(describe)),
+		unsentCount: fromQueue(() => new Set(db.all(UNSENT).map(countedIdOf)).size),
+		keepMine: writing(keepMine, SYNC_WANTED),
+		takeServer: writing(takeServer, SYNC_WANTED),
+		retry: writing(retry, SYNC_WANTED),
+		withdraw: writing(withdraw),
+		holdVillages: writing(pickVillages, SYNC_WANTED),
+
+		/** For the sync engine alone. */
+		internals: { db, session, launchId, newId },
+	};
+}
