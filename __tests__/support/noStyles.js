@@ -1,0 +1,2 @@
+// Stands for a style sheet, which Jest cannot read.
+export {};
