@@ -1,4 +1,7 @@
 export default {
+	storage_full: "Not saved: the phone's storage is full. Free some space and try again.",
+	app_outdated: 'These records were stored by a newer version of the app. Update the app.',
+	sync_failed: 'Sync stopped unexpectedly. Your records are safe on this phone.',
 	unreachable: 'The server cannot be reached. Check the signal and try again.',
 	timeout: 'The server took too long to answer. Try again.',
 	bad_reply: 'The answer did not come from the server. This Wi-Fi may need a login.',
