@@ -1,1 +1,20 @@
-export default {};
+export default {
+	formula_too_long: 'फ़ॉर्मूले में ज़्यादा से ज़्यादा 1,000 अक्षर हो सकते हैं।',
+	formula_syntax: 'अक्षर {{place}} पर फ़ॉर्मूला समझ नहीं आया: “{{near}}”।',
+	formula_unfinished: 'फ़ॉर्मूला अक्षर {{place}} पर अधूरा रह गया। कोई ब्रैकेट, कोट या संख्या छूट गई है।',
+	formula_unknown_function: '“{{word}}” नाम का फ़ंक्शन यहाँ नहीं चलता। इनमें से लिखें: {{known}}।',
+	formula_unknown_source: '“{{word}}” नाम का स्रोत यहाँ नहीं चलता। इनमें से लिखें: {{known}}।',
+	formula_unknown_field: 'इस स्रोत में “{{word}}” नहीं है। इनमें से लिखें: {{known}}।',
+	formula_unknown_option: '“{{word}}” इसका विकल्प नहीं है। इनमें से लिखें: {{known}}।',
+	formula_unknown_sign: 'फ़ॉर्मूले में “{{word}}” नहीं चलता। इनमें से लिखें: {{known}}',
+	formula_loose_word: '“{{word}}” अकेला नहीं आ सकता। इसे इनमें से किसी के अंदर लिखें: {{known}}।',
+	formula_nested: 'अक्षर {{place}} पर “{{word}}” किसी दूसरी गिनती या जोड़ के अंदर नहीं आ सकता।',
+	formula_too_few_parts: 'अक्षर {{place}} पर “{{word}}” के ब्रैकेट में कुछ छूट गया है। ज़रूरी हिस्से: {{limit}}।',
+	formula_too_many_parts: 'अक्षर {{place}} पर “{{word}}” के ब्रैकेट में ज़्यादा हिस्से हैं। सीमा: {{limit}}।',
+	formula_needs_number: 'अक्षर {{place}} पर संख्या चाहिए: “{{near}}”।',
+	formula_needs_condition: 'अक्षर {{place}} पर हाँ या नहीं वाली शर्त चाहिए: “{{near}}”।',
+	formula_mismatch: 'अक्षर {{place}} पर अलग-अलग तरह की चीज़ों की तुलना है: “{{near}}”।',
+	period_format: 'अवधि ऐसे लिखें: 2026-04..2026-06, या सिर्फ़ एक महीना।',
+	period_order: 'पहला महीना आख़िरी महीने के बाद नहीं हो सकता।',
+	period_too_long: 'अवधि ज़्यादा से ज़्यादा 120 महीने की हो सकती है।',
+};

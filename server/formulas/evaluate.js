@@ -1,0 +1,56 @@
+import { createScan, WHOLE } from './scan.js';
+
+const finite = (value) => (Number.isFinite(value) ? value : null);
+
+const aggregatesOf = (node) =>
+	node.aggregate ? [node] : (node.operands ?? []).flatMap(aggregatesOf);
+
+function compute(node, figureOf) {
+	if (node.aggregate) return finite(figureOf(node));
+	if (!node.operation) return node.literal;
+	return finite(node.operation.compute(...node.operands.map((each) => compute(each, figureOf))));
+}
+
+/** A formula's value from its aggregates' readers. If none of them found data, it has none. */
+function valueOf(tree, readers, key) {
+	const isEmpty = readers.size > 0 && [...readers.values()].every((read) => read(key) === null);
+	return isEmpty ? null : compute(tree, (node) => readers.get(node)(key));
+}
+
+function plan(tree, scanOf, { groupBy }) {
+	const aggregates = aggregatesOf(tree);
+	const readersBy = (ask) => new Map(aggregates.map((node) => [node, ask(node)]));
+	const whole = readersBy((node) => scanOf(node.source, node.window).forWhole(node));
+	const canGroup =
+		groupBy !== 'collective_type' || aggregates.every(({ source }) => source.collectiveType);
+	// Within a single month, `latest` and `lastMonth` leave nothing out.
+	const windowOf = (node) => (groupBy === 'month' ? undefined : node.window);
+	const groups =
+		canGroup && readersBy((node) => scanOf(node.source, windowOf(node)).forGroups(node));
+	return () => ({
+		total: valueOf(tree, whole, WHOLE),
+		valueAt: (key) => (groups ? valueOf(tree, groups, key) : null),
+	});
+}
+
+/**
+ * Works out checked formulas, with one query for each source and window that they read.
+ *
+ * @param {object} db a client inside a snapshot, so that the figures agree with each other
+ * @param {object[]} trees from `checkFormula`
+ * @param {object} scope `{ villageIds, months, groupBy }`
+ * @returns for each formula, its `total` over the scope and `valueAt(key)` for a month, a
+ *   village id or a collective type
+ */
+export async function evaluateFormulas(db, trees, scope) {
+	const scans = new Map();
+	function scanOf(source, window) {
+		const name = `${source.name} ${window}`;
+		if (!scans.has(name)) scans.set(name, createScan(source, window, scope));
+		return scans.get(name);
+	}
+	const outcomes = trees.map((tree) => plan(tree, scanOf, scope));
+	await db.query("SET LOCAL work_mem = '64MB'");
+	for (const scan of scans.values()) await scan.run(db);
+	return outcomes.map((outcome) => outcome());
+}
