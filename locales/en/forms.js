@@ -1,1 +1,36 @@
-export default {};
+export default {
+	save: 'Save',
+	saveAndNext: 'Save and next',
+	saved: 'Saved',
+	optional: '(optional)',
+	none: 'None',
+	year: 'Year',
+	chooseDate: 'Choose a date',
+	showTyping: 'Show what is typed',
+	hideTyping: 'Hide what is typed',
+	captureAgain: 'Capture location again',
+	noVillages: 'No village is on this phone yet. Sync, or ask your administrator.',
+	noMembers: 'No members to choose from yet.',
+	householdOf: 'Household of {{name}}',
+	age: 'Age {{years}}',
+	draft: {
+		unfinished: 'You have an unfinished form',
+		resume: 'Continue',
+		resumed: 'Your earlier typing is back. It is not saved yet.',
+		startOver: 'Start again',
+		remove: 'Remove',
+		removeTitle: 'Remove this draft?',
+		removeMessage: 'The typing in it cannot be brought back. Saved records do not change.',
+		notKept: 'Your typing is not being kept. The phone may be full.',
+	},
+	leave: {
+		title: 'Leave without saving?',
+		message: 'The phone could not keep your typing. It will be lost if you leave.',
+		action: 'Leave',
+	},
+	locked: {
+		submitted: 'It is waiting for review. It can be changed if a supervisor returns it.',
+		approved: 'To change it, ask a supervisor to return it.',
+		retired: 'A supervisor can bring it back.',
+	},
+};
