@@ -1,0 +1,53 @@
+import { useCallback } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormParts } from '@/components/forms/Form';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { classes } from '@/lib/classes';
+
+function FieldError({ error }) {
+	const format = useFormat();
+	return (
+		<View role="alert" className="flex-row gap-1.5">
+			<Icon name="alert-circle" color="danger" size={22} />
+			<Text className="flex-1 text-danger">
+				{format.error({ code: error.message, params: error.params })}
+			</Text>
+		</View>
+	);
+}
+
+/**
+ * The frame of every field: its label, a `hint`, the control, its error, and anything `below`.
+ * `children({ value, onChange, onBlur, invalid })` draws the control.
+ */
+export function Field({ name, label, optional, hint, below, className, children }) {
+	const { t } = useTranslation();
+	const { places } = useFormParts();
+	const { field, fieldState } = useController({ name });
+	const { value, onChange, onBlur } = field;
+	const error = fieldState.error?.message ? fieldState.error : null;
+	const notePlace = useCallback((view) => places.setFrame(name, view), [places, name]);
+	return (
+		<View ref={notePlace} collapsable={false} className={classes('gap-1.5', className)}>
+			{Boolean(label) && (
+				<Text variant="strong">
+					{label}
+					{optional && <Text variant="muted"> {t('forms.optional')}</Text>}
+				</Text>
+			)}
+			{Boolean(hint) && (
+				<Text variant="caption" className="-mt-1">
+					{hint}
+				</Text>
+			)}
+			{children({ value, onChange, onBlur, invalid: error !== null })}
+			{error && <FieldError error={error} />}
+			{below}
+		</View>
+	);
+}

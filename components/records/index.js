@@ -1,0 +1,7 @@
+export { ENTITY_ICONS } from './icons';
+export { MemberChecklist } from './MemberChecklist';
+export { RecordCard } from './RecordCard';
+export { RecordFields } from './RecordFields';
+export { RecordNotices } from './RecordNotices';
+export { LocationTag, RecordTags, StateTag } from './RecordTags';
+export { RecordTitle, useRecordTitle } from './RecordTitle';

@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Group } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Text } from '@/components/ui/Text';
+import { useSearch } from '@/hooks/useSearch';
+import { unique } from '@/lib/collections';
+
+const PAGE = 25;
+const SEARCH_FROM = 8;
+
+/** In a long list, puts first what was ticked other than here, so no row moves under a thumb. */
+function useTickedFirst(options, value) {
+	const [order, setOrder] = useState({ first: value, expected: value });
+	if (value.join() !== order.expected.join()) setOrder({ first: value, expected: value });
+	const sorted = useMemo(() => {
+		if (options.length <= PAGE) return options;
+		const first = new Set(order.first);
+		const isFirst = (option) => first.has(option.value);
+		return [...options.filter(isFirst), ...options.filter((option) => !isFirst(option))];
+	}, [options, order.first]);
+	return [sorted, (expected) => setOrder({ first: order.first, expected })];
+}
+
+/**
+ * Ticks any number of `{ value, label, detail? }` options. It draws a page of rows however many
+ * there are, and keeps values that no option shows. `allLabel` adds a button that ticks them all.
+ */
+export function Checklist({ label, options, value, onChange, allLabel, emptyText }) {
+	const { t } = useTranslation();
+	const [search, setSearch] = useState('');
+	const [limit, setLimit] = useState(PAGE);
+	const [sorted, expectValue] = useTickedFirst(options, value);
+	const matches = useSearch(sorted, search);
+	const ticked = new Set(value);
+	const unseen = ticked.size - options.filter((option) => ticked.has(option.value)).length;
+
+	function change(next) {
+		expectValue(next);
+		onChange(next);
+	}
+	const tickAll = () => change(unique([...value, ...options.map((option) => option.value)]));
+	const tick = (one, on) => change(on ? [...value, one] : value.filter((other) => other !== one));
+
+	return (
+		<View role="group" aria-label={label} className="gap-2">
+			<View className="flex-row flex-wrap items-center justify-between gap-2">
+				<Text aria-live="polite" variant="muted">
+					{t('common.chosen', { count: ticked.size })}
+				</Text>
+				{allLabel && options.length > 0 && (
+					<Button variant="secondary" icon="check-all" label={allLabel} onPress={tickAll} />
+				)}
+			</View>
+			{(options.length >= SEARCH_FROM || search !== '') && (
+				<SearchBox value={search} onChange={setSearch} />
+			)}
+			<Group>
+				{matches.slice(0, limit).map((option) => (
+					<Checkbox
+						key={option.value}
+						label={option.label}
+						detail={option.detail}
+						checked={ticked.has(option.value)}
+						onChange={(on) => tick(option.value, on)}
+					/>
+				))}
+				{matches.length === 0 && (
+					<Text variant="muted" className="p-4">
+						{(options.length === 0 && emptyText) || t('common.noMatches')}
+					</Text>
+				)}
+				{matches.length > limit && (
+					<Button
+						variant="plain"
+						label={t('common.showMore', { count: matches.length - limit })}
+						onPress={() => setLimit(limit + PAGE)}
+					/>
+				)}
+			</Group>
+			{unseen > 0 && <Text variant="caption">{t('common.unseenKept', { count: unseen })}</Text>}
+		</View>
+	);
+}

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useDevice } from '@/context/DeviceProvider';
+import { useWorkspace } from '@/context/WorkspaceProvider';
+import { openForm } from '@/lib/formOpening';
+import { readUsualVillage } from '@/lib/usualVillage';
+
+/**
+ * Reads what a record form opens on, once per id, so that a later pull never moves its base.
+ * It has the shape of a query, and `reopen(id)` turns the same form to another draft or record.
+ */
+export function useFormOpening(options, onOpened) {
+	const { store } = useWorkspace();
+	const { storage, newId } = useDevice();
+	const routeId = options.id || undefined;
+	const [target, setTarget] = useState({ routeId, id: routeId });
+	const [outcome, setOutcome] = useState({});
+	if (target.routeId !== routeId) setTarget({ routeId, id: routeId });
+
+	const open = useEffectEvent((id) => {
+		const usualVillageId = () => readUsualVillage(storage, store.setup());
+		return openForm({ store, newId, usualVillageId }, { ...options, id });
+	});
+	const settle = useEffectEvent((result) => {
+		if (result.target !== target) return;
+		if (result.data) onOpened(result.data);
+		setOutcome(result);
+	});
+
+	useEffect(() => {
+		open(target.id).then(
+			(data) => settle({ target, data }),
+			(error) => settle({ target, error }),
+		);
+	}, [target]);
+
+	const isPending = outcome.target !== target;
+	const { data, error } = isPending ? {} : outcome;
+	const reopen = (id) => setTarget({ routeId, id });
+	return {
+		data,
+		error,
+		isPending,
+		isError: Boolean(error),
+		reopen,
+		refetch: () => reopen(target.id),
+	};
+}
