@@ -55,9 +55,6 @@ export const syncApi = (client, photos) => ({
 	async uploadPhoto(storyId, name) {
 		const address = addressOf(client, `/stories/${storyId}/photos`);
 		if (!(await photos.uri(name))) return;
-		const reply = await photos
-			.upload(name, { ...address, timeout: PHOTO_TIMEOUT_MS })
-			.catch(({ message }) => Promise.reject(new ApiError({ code: 'unreachable', message })));
-		readReply(client, reply);
+		readReply(client, await photos.upload(name, { ...address, timeout: PHOTO_TIMEOUT_MS }));
 	},
 });

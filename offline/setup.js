@@ -9,9 +9,7 @@ const byName = (a, b) => a.name.localeCompare(b.name);
 export function readSetup(db, session) {
 	const all = (kind) => db.all(setupBucket(kind));
 	const user = { ...session.user, ...db.get(setupBucket('user'), session.user.id) };
-	const allVillages = all('village')
-		.filter(({ id }) => user.role === 'admin' || user.villageIds.includes(id))
-		.sort(byName);
+	const allVillages = [...all('village')].sort(byName);
 	const picked = stateOf(db).pickedVillageIds;
 	return {
 		user,
@@ -39,8 +37,9 @@ export function pickVillages(tx, ids) {
 	tx.announce('setup');
 }
 
-function storeKind(tx, kind, items, isWhole) {
+function storeKind(tx, kind, items, restart) {
 	const bucket = setupBucket(kind);
+	const isWhole = restart || (kind === 'village' && items.length > 0);
 	if (isWhole) tx.all(bucket).forEach(({ id }) => tx.remove(bucket, id));
 	items.forEach((item) => tx.put(bucket, item));
 }
@@ -52,7 +51,7 @@ function storeKind(tx, kind, items, isWhole) {
 export function applySetup(tx, session, { records, restart }) {
 	if (!restart && !SETUP_KINDS.some((kind) => records[kind]?.length > 0)) return;
 	const heldBefore = readSetup(tx, session).villages.map(({ id }) => id);
-	for (const kind of SETUP_KINDS) storeKind(tx, kind, records[kind] ?? [], Boolean(restart));
+	for (const kind of SETUP_KINDS) storeKind(tx, kind, records[kind] ?? [], restart);
 	const mustPick = readSetup(tx, session).allVillages.length > LIMITS.villagesOnPhone;
 	pickVillages(tx, mustPick ? (stateOf(tx).pickedVillageIds ?? heldBefore) : undefined);
 }
