@@ -3,7 +3,8 @@ import { createInstance } from 'i18next';
 import { resources } from '../locales/index.js';
 import { firstProblem } from '../schemas/rules.js';
 
-const texts = createInstance();
+/** The texts of both languages, English by default. */
+export const texts = createInstance();
 texts.init({ resources, lng: 'en', initAsync: false, interpolation: { escapeValue: false } });
 
 /** A problem as the API words it. `params` fill the message and let the app translate it. */
