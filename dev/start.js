@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { devDatabaseUrl, ensureDatabase } from './database.js';
-import { DEV_ROOT, startExpo } from './expo.js';
+import { DEV_ROOT, startExpo } from './expoCli.js';
 import { freePort } from './ports.js';
 import { seedOnce } from './seed/index.js';
 import { DEV_LOGINS } from './seed/logins.js';

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { RELEASE_ROOT, runExpo } from '../../dev/expo.js';
+import { RELEASE_ROOT, runExpo } from '../../dev/expoCli.js';
 
 const NEVER_SHIPPED = /^\/?((dev|server|e2e|bench)\/|node_modules\/(idb-keyval|pg|express)\/)/;
 

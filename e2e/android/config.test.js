@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { RELEASE_ROOT, runExpo } from '../../dev/expo.js';
+import { RELEASE_ROOT, runExpo } from '../../dev/expoCli.js';
 
 const config = JSON.parse(
 	await runExpo(['config', '--type', 'introspect', '--json'], { root: RELEASE_ROOT }),

@@ -15,6 +15,7 @@ async function useUntilDone(service, use) {
 
 export const test = base.extend({
 	/** The real API on a throwaway database; see `startTestServer`. */
+	// eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it
 	server: perWorker(async ({}, use) => useUntilDone(await startTestServer(), use)),
 
 	webApp: perWorker(async ({ server }, use) => useUntilDone(await serveWebApp(server), use)),

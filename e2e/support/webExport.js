@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEV_ROOT, runExpo } from '../../dev/expo.js';
+import { DEV_ROOT, runExpo } from '../../dev/expoCli.js';
 
 export const EXPORT_DIR = path.join(DEV_ROOT, 'dist');
 
