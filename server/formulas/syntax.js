@@ -30,10 +30,22 @@ const placeIn = (text, index) => ({
 	near: tidyLine(text.slice(index, index + EXCERPT_LENGTH)),
 });
 
-class PlacingParser extends Jsep {
+/** Notes where each token starts, and keeps quoted text exactly as it was typed. */
+class FormulaParser extends Jsep {
+	constructor(formula) {
+		super(plainly(formula));
+		this.typed = formula;
+	}
+
+	gobbleStringLiteral() {
+		const start = this.index + 1;
+		const node = super.gobbleStringLiteral();
+		return { ...node, value: this.typed.slice(start, this.index - 1).replace(/\\(.)/g, '$1') };
+	}
+
 	gobbleToken() {
 		this.gobbleSpaces();
-		const at = placeIn(this.expr, this.index);
+		const at = placeIn(this.typed, this.index);
 		const node = super.gobbleToken();
 		return node && { ...node, at };
 	}
@@ -44,7 +56,7 @@ export const placeOf = (node) => node.at ?? placeOf(node.left ?? node.test);
 
 function readTree(text) {
 	try {
-		return new PlacingParser(text).parse();
+		return new FormulaParser(text).parse();
 	} catch (error) {
 		if (error.index === undefined) throw error;
 		if (error.index >= text.length) throw badFormula('formula_unfinished', { place: text.length });
@@ -55,7 +67,7 @@ function readTree(text) {
 /** The jsep tree of a formula, as a phone's keyboard or a word processor may have written it. */
 export function parseSyntax(formula) {
 	if (formula.length > LIMITS.formulaLength) throw badFormula('formula_too_long');
-	const tree = readTree(plainly(formula).trimEnd());
+	const tree = readTree(formula.trimEnd());
 	if (tree.type !== 'Compound') return tree;
 	if (tree.body.length === 0) throw badFormula('required');
 	throw badFormula('formula_syntax', placeOf(tree.body[1]));

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { monthOfDate, monthsBetween } from '../../lib/dates.js';
+import { DEFAULT_PERIOD, namedPeriod, writePeriod } from '../../lib/periods.js';
+import { idSchema, optional } from '../../schemas/fields.js';
+import { periodSchema } from '../../schemas/period.js';
+import { rulesFor } from '../../schemas/rules.js';
+import { notFound, parseInput } from '../errors.js';
+import { ANY_ACTIVITY, checkFormula, evaluateFormulas } from '../formulas/index.js';
+import { listRows } from '../queries/rows.js';
+
+const orBlank = (schema) => optional({ schema: () => schema }).schema();
+const filtersSchema = z.object({ period: orBlank(periodSchema), village: orBlank(idSchema) });
+
+/**
+ * What a caller's `{ period?, village? }` asks about: the `months`, those of her `villages`,
+ * whether they are the `wholeProject`, and the project's unretired `indicators` in their order.
+ */
+export async function loadView(db, clock, { project, villageIds }, query) {
+	const filters = parseInput(filtersSchema, query);
+	if (filters.village && !villageIds.includes(filters.village)) throw notFound();
+	const chosen = new Set(filters.village ? [filters.village] : villageIds);
+
+	const allVillages = await listRows(db, 'village', project.id);
+	const villages = allVillages.filter(({ id }) => chosen.has(id));
+	const indicators = await listRows(db, 'indicator', project.id);
+	const { today, questions } = rulesFor({ project, indicators, now: clock.now() });
+	const period = filters.period ?? namedPeriod(DEFAULT_PERIOD, monthOfDate(today));
+	return {
+		project,
+		today,
+		questions,
+		period: writePeriod(period),
+		months: monthsBetween(period.first, period.last),
+		villages,
+		wholeProject: villages.length === allVillages.length,
+		indicators: indicators
+			.filter(({ status }) => status === 'active')
+			.sort((a, b) => a.position - b.position),
+	};
+}
+
+const progressOf = (value, target) => (value !== null && target ? (100 * value) / target : null);
+
+/**
+ * The figures behind every dashboard, report and export. `heading` says what they cover, and
+ * each result has the indicator's `facts`, its `total` and `valueAt(key)` of a group.
+ */
+export async function measure(db, view, groupBy) {
+	const { indicators, questions, villages, months, period, wholeProject } = view;
+	const [activity, ...outcomes] = await evaluateFormulas(
+		db,
+		[ANY_ACTIVITY, ...indicators.map(({ formula }) => formula)].map((formula) =>
+			checkFormula(formula, questions),
+		),
+		{ villageIds: villages.map(({ id }) => id), months, groupBy },
+	);
+	const results = outcomes.map((outcome, index) => {
+		const { code, name, nameHi, level, unit, target } = indicators[index];
+		const progress = progressOf(outcome.total, target);
+		return { ...outcome, facts: { code, name, nameHi, level, unit, target, progress } };
+	});
+	return {
+		heading: { period, wholeProject, hasData: activity.total !== null },
+		hasActivity: (key) => activity.valueAt(key) !== null,
+		results,
+	};
+}
