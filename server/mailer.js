@@ -1,15 +1,24 @@
 import { createTransport } from 'nodemailer';
 
-const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+// An invitation is sent while the administrator waits, and the app gives up after 30 seconds.
+const SEND_TIMEOUT_MS = 15_000;
 
-/** A mailer, `{ send({ to, subject, text }) }`, over SMTP. TLS is required except on loopback. */
+/**
+ * Nodemailer's TLS options for an SMTP address; the address's own query cannot switch
+ * `requireTLS` off. A relay on loopback skips TLS, as its certificate is usually self-signed.
+ */
+export function tlsOptionsFor(url) {
+	const { hostname, searchParams } = new URL(url);
+	// A named service replaces the host.
+	const isLocal = LOOPBACK.test(hostname) && !searchParams.has('service');
+	return isLocal ? { ignoreTLS: true } : { requireTLS: true };
+}
+
+/** A mailer, `{ send({ to, subject, text }) }`, over SMTP. */
 export function createSmtpMailer({ url, from }) {
-	const address = new URL(url);
-	if (!LOOPBACK.test(address.hostname)) {
-		address.searchParams.set('requireTLS', 'true');
-		address.searchParams.delete('ignoreTLS');
-		address.searchParams.delete('opportunisticTLS');
-	}
-	const transport = createTransport(address.href, { from });
-	return { send: (message) => transport.sendMail(message) };
+	const transport = createTransport({ url, ...tlsOptionsFor(url) }, { from });
+	return {
+		send: (mail) => transport.sendMail({ ...mail, signal: AbortSignal.timeout(SEND_TIMEOUT_MS) }),
+	};
 }

@@ -26,3 +26,18 @@ export const touchToken = (db, hash, at) =>
 	db.query('UPDATE tokens SET last_used_at = $2 WHERE hash = $1', [hash, at]);
 
 export const deleteToken = (db, hash) => db.query('DELETE FROM tokens WHERE hash = $1', [hash]);
+
+export const deleteUserTokens = (db, userId) =>
+	db.query('DELETE FROM tokens WHERE user_id = $1', [userId]);
+
+/** Ends an account's sign-ins in every project, except the one whose hash is `kept`. */
+export const deleteAccountTokens = (db, accountId, kept) =>
+	db.query(
+		`DELETE FROM tokens USING users
+		WHERE users.id = user_id AND account_id = $1 AND hash IS DISTINCT FROM $2`,
+		[accountId, kept],
+	);
+
+/** Whether a token still stands. Waits for a deletion under way. */
+export const tokenStands = async (db, hash) =>
+	(await db.query('SELECT FROM tokens WHERE hash = $1 FOR KEY SHARE', [hash])).rowCount > 0;

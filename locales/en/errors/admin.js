@@ -1,1 +1,36 @@
-export default {};
+export default {
+	nothing_to_change: 'The request names no field that can be changed.',
+	village_taken: 'This block already has a village of this name.',
+	village_taken_retired: 'This block has a retired village of this name. Restore that one.',
+	foreign_village: 'One of these villages is not in this project.',
+	last_administrator: 'The project needs an administrator who can sign in. Make another one first.',
+	shared_account:
+		'This person is in another project too. Only they can change their e-mail or password.',
+	user_deactivated: 'This user is deactivated. Reactivate them first.',
+	code_format: 'Start with a letter, then use letters, digits and _ only, 60 at most.',
+	code_taken: 'Another indicator, perhaps a retired one, has this code.',
+	code_reserved: 'Formulas already use this word. Choose another code.',
+	code_fixed: "An indicator's code cannot change.",
+	question_fixed: 'A question cannot be removed or change its type. Retire the indicator instead.',
+	target_range: 'Enter a number from 0 up, of at most 15 digits.',
+	no_indicators: 'Choose at least 1 indicator.',
+	unknown_indicator: 'One of these indicators is not in this project.',
+	template_in_use: 'This is the active template. Make another one active first.',
+	template_unavailable: 'This template is retired, or is not in this project.',
+	no_options: 'Keep at least 1 option that is not hidden.',
+	too_many_options: 'A list can hold at most 200 options.',
+	option_code: "An option's code has letters, digits and _ only, 40 at most.",
+	option_repeated: 'This option is already in the list.',
+	option_removed:
+		'An option can be hidden but not removed. If someone just added one, open the list again.',
+	unknown_setting: 'The project has no such setting.',
+	unknown_time_zone: 'Enter a time zone by region and city, such as Asia/Kolkata.',
+	start_after_entry: 'There are monthly entries from before this month.',
+	mail_not_set_up: 'Mail is not set up on this server. An administrator can set the password.',
+	mail_failed: 'The mail could not be sent. Send the invitation again, or set a password.',
+	too_many_codes: 'Five codes were asked for in the last hour. Use one of them, or wait an hour.',
+	code_digits: 'Enter the 10 digits from the mail.',
+	wrong_code:
+		'This code is wrong, used or too old. Check the e-mail address, or ask for a new code.',
+	wrong_current_password: 'This is not your current password.',
+};
