@@ -15,8 +15,11 @@
  * @property {boolean} [tryAgain] It is due although it is rejected or in conflict.
  * @property {boolean} [accepted] The server has the record, and only its photos are left.
  * @property {string[]} [uploaded] The photos that need not be sent.
+ * @property {object} [names] By id, the names of its village and subject if those left the phone.
  * @property {string} [heldIn] The launch of the app in which it waits for a GPS fix.
  */
+import { indexById } from '../lib/collections.js';
+import { ownName } from '../lib/recordText.js';
 import { UNSENT } from './layout.js';
 import { announceRecord } from './topics.js';
 
@@ -71,4 +74,13 @@ export function closeChange(tx, change, copy) {
 	const rest = { id, entity, order, uploaded, record: copy, opened: copy, base: copy.updatedAt };
 	if (photosLeft(rest).length > 0) putChange(tx, { ...rest, accepted: true });
 	else removeChange(tx, change);
+}
+
+/** Lets changes remember villages and subjects that are leaving, so she can still tell them apart. */
+export function keepNames(tx, leaving) {
+	const byId = indexById(leaving);
+	for (const change of tx.all(UNSENT)) {
+		const named = byId.get(change.record.villageId) ?? byId.get(change.record.subjectId);
+		if (named) putChange(tx, { ...change, names: { ...change.names, [named.id]: ownName(named) } });
+	}
 }

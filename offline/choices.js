@@ -6,12 +6,23 @@ import { putDraft, readDraft } from './drafts.js';
 import { UNSENT } from './layout.js';
 import { mergeRecords } from './merge.js';
 
+const mergeConflict = ({ entity, opened, record, server }) =>
+	mergeRecords(entity, { opened, mine: record, theirs: server });
+
+/** An approved copy cannot be replaced, unless it is retired and she is entering its month afresh. */
+export function canKeepMine(conflict) {
+	const { reviewState, status } = conflict.server;
+	return (
+		reviewState !== 'approved' ||
+		(status === 'retired' && mergeConflict(conflict).status === 'active')
+	);
+}
+
 /** Sends her changes again, laid over the server's newest copy. */
 export function keepMine(tx, id) {
 	const { server, ...change } = tx.get(UNSENT, id) ?? {};
 	if (!server) return;
-	const { entity, opened, record: mine } = change;
-	const record = mergeRecords(entity, { opened, mine, theirs: server });
+	const record = mergeConflict({ ...change, server });
 	putChange(tx, { ...withRecord(change, record), opened: server, base: server.updatedAt });
 }
 

@@ -1,15 +1,10 @@
 /** The first step of a sync: sending the queue. */
+import { goesAgainByItself } from '../lib/syncList.js';
 import { applyAnswer } from './answers.js';
 import { freezeBatch, readyChanges } from './batch.js';
 import { putChange } from './changes.js';
 import { UNSENT } from './layout.js';
 import { stateOf, updateState } from './state.js';
-
-/** Reasons that end without her doing anything: a village comes back, or a parent arrives. */
-const PASSING_REASONS = ['out_of_scope', 'missing_reference'];
-
-/** Whether a rejected record is sent again by itself after each pull. */
-export const goesAgainByItself = ({ code }) => PASSING_REASONS.includes(code);
 
 async function applyReply(tx, store, changes, { results, cursor }) {
 	const { user, villages } = store.setup();

@@ -3,7 +3,7 @@
  * the server went back to a backup (`restored`). The copies stay in use until it completes.
  */
 import { changedFields, ENTITY_NAMES } from '../schemas/entities.js';
-import { closeChange, nextOrder, putChange } from './changes.js';
+import { closeChange, keepNames, nextOrder, putChange } from './changes.js';
 import { readCopies, swapCopies } from './copies.js';
 import { MANIFEST, SEEN, shelfOf, shelvesOf, UNSENT } from './layout.js';
 import { extendManifest } from './manifest.js';
@@ -58,6 +58,7 @@ export async function noteArrivals(tx, entity, swaps, userId) {
 
 /** Drops copies that the server no longer gives this phone. A conflict with one is asked anew. */
 export async function dropCopies(tx, entity, copies) {
+	keepNames(tx, copies);
 	await swapCopies(
 		tx,
 		entity,

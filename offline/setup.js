@@ -1,5 +1,6 @@
 /** The project, its people, villages, indicators and templates, and which villages are held. */
 import { LIMITS } from '../constants/limits.js';
+import { keepNames } from './changes.js';
 import { SETUP_KINDS, setupBucket } from './layout.js';
 import { stateOf, updateState } from './state.js';
 
@@ -50,8 +51,13 @@ function storeKind(tx, kind, items, restart) {
  */
 export function applySetup(tx, session, { records, restart }) {
 	if (!restart && !SETUP_KINDS.some((kind) => records[kind]?.length > 0)) return;
-	const heldBefore = readSetup(tx, session).villages.map(({ id }) => id);
+	const heldBefore = readSetup(tx, session).villages;
 	for (const kind of SETUP_KINDS) storeKind(tx, kind, records[kind] ?? [], restart);
+	keepNames(
+		tx,
+		heldBefore.filter(({ id }) => !tx.get(setupBucket('village'), id)),
+	);
 	const mustPick = readSetup(tx, session).allVillages.length > LIMITS.villagesOnPhone;
-	pickVillages(tx, mustPick ? (stateOf(tx).pickedVillageIds ?? heldBefore) : undefined);
+	const picked = stateOf(tx).pickedVillageIds ?? heldBefore.map(({ id }) => id);
+	pickVillages(tx, mustPick ? picked : undefined);
 }

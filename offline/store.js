@@ -1,5 +1,5 @@
-import { rulesFor } from '../schemas/rules.js';
 import { dateIn } from '../lib/dates.js';
+import { rulesFor } from '../schemas/rules.js';
 import { photosLeft, queueOf, syncStateOf } from './changes.js';
 import { keepMine, retry, takeServer, withdraw } from './choices.js';
 import { openDatabase } from './database.js';
@@ -14,12 +14,13 @@ import { stampVersion, stateOf } from './state.js';
 import { bestTime } from './time.js';
 import { SYNC_WANTED } from './topics.js';
 
+const MINUTE_MS = 60_000;
+
 /** A value as storage will give it back, and safe from a form that goes on changing it. */
 const snapshot = (value) => JSON.parse(JSON.stringify(value));
 
 /** What the unsynced count counts: a household with its members is one. */
-export const countedIdOf = ({ entity, record }) =>
-	entity === 'member' ? record.householdId : record.id;
+const countedIdOf = ({ entity, record }) => (entity === 'member' ? record.householdId : record.id);
 
 /**
  * Opens one user's records on this phone. Nothing here waits for the network, and a write has
@@ -54,8 +55,13 @@ export async function openStore({ storage, clock, newId, user, project }) {
 		() => readSetup(db, session),
 	);
 	const now = () => bestTime(clock.now(), stateOf(db).clockCheck);
+	// Every render asks for the rules, and working out a zone's date is slow on a phone.
+	const today = remember(
+		() => [setup(), Math.floor(now() / MINUTE_MS)],
+		() => dateIn(setup().project.settings.timeZone, now()),
+	);
 	const rules = remember(
-		() => [setup(), dateIn(setup().project.settings.timeZone, now())],
+		() => [setup(), today()],
 		() => rulesFor({ ...setup(), now: now() }),
 	);
 
@@ -66,6 +72,7 @@ export async function openStore({ storage, clock, newId, user, project }) {
 		rejection: change.rejection,
 		server: change.server,
 		opened: change.opened,
+		names: change.names,
 		photosLeft: change.accepted ? photosLeft(change).length : 0,
 	});
 	const fromQueue = (compute) => remember(() => [db.all(UNSENT)], compute);

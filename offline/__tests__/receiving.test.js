@@ -95,7 +95,7 @@ describe('villages', () => {
 
 	test("a lost village's records leave, while unsent ones wait and go when it comes back", async () => {
 		const { phone, rampur, sonpur, worker, assign, onServer } = await newField();
-		const household = await phone.add('household', aHousehold(rampur, { headName: 'Phulmani' }));
+		const household = await phone.add('household', aHousehold(rampur, { phone: '9000000001' }));
 		await phone.sync();
 		await phone.add(
 			'entry',
@@ -104,7 +104,8 @@ describe('villages', () => {
 		await assign(worker, [sonpur]);
 		await phone.sync();
 		assert.deepEqual(await phone.listIds('household'), []);
-		assert.doesNotMatch([...phone.values.values()].join(), /Phulmani/);
+		assert.doesNotMatch([...phone.values.values()].join(), /9000000001/);
+		assert.deepEqual(Object.values(phone.store.unsent()[0].names), ['Rampur', 'Sita Devi']);
 		assert.deepEqual(
 			phone.waiting(),
 			several(3, () => 'out_of_scope'),
