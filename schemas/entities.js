@@ -37,6 +37,7 @@ export const ENTITIES = Object.fromEntries(
 );
 
 export const ENTITY_NAMES = Object.keys(ENTITIES);
+export const REGISTER_NAMES = ENTITY_NAMES.filter((name) => !ENTITIES[name].reviewed);
 export const ACTIVITY_NAMES = ENTITY_NAMES.filter((name) => ENTITIES[name].reviewed);
 
 function buildSchema({ reviewed, fields, narrow, checks = [], tidy }, rules) {

@@ -55,7 +55,9 @@ const FIELDS = {
 	...Object.fromEntries(Object.values(ENTITIES).map((type) => [type.name, recordFields(type)])),
 };
 
-const ISO_UPDATED_AT = `to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** SQL that gives a timestamp column as the API writes it. */
+export const isoTime = (column) =>
+	`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 function describeTable(entity, fields) {
 	const columns = Object.entries({ id: 'uuid', ...fields, updatedAt: 'timestamptz' }).map(
@@ -66,7 +68,7 @@ function describeTable(entity, fields) {
 		}),
 	);
 	const shown = ({ field, column }) =>
-		`${field === 'updatedAt' ? ISO_UPDATED_AT : column} AS "${field}"`;
+		`${field === 'updatedAt' ? isoTime(column) : column} AS "${field}"`;
 	return {
 		entity,
 		name: `${entity.replace(/y$/, 'ie')}s`,

@@ -1,7 +1,5 @@
-import { ENTITIES, ENTITY_NAMES } from '../../schemas/entities.js';
+import { ENTITY_NAMES, REGISTER_NAMES } from '../../schemas/entities.js';
 import { acrossTables } from '../tables.js';
-
-const REGISTER_NAMES = ENTITY_NAMES.filter((name) => !ENTITIES[name].reviewed);
 
 const wholeRecords = (entities, conditionOf) =>
 	acrossTables(
