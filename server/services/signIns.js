@@ -4,7 +4,7 @@ import { subDays, subHours } from 'date-fns';
 
 import { LIMITS } from '../../constants/limits.js';
 import { unauthorized } from '../errors.js';
-import { findActiveAccount } from '../queries/accounts.js';
+import { findActiveAccount, keepsPassword } from '../queries/accounts.js';
 import { findCaller, insertToken, touchToken } from '../queries/tokens.js';
 import { limitAttempts } from './attempts.js';
 import { passwordMatches } from './passwords.js';
@@ -33,5 +33,8 @@ export async function signIn(deps, { email, password }) {
 	const account = await findActiveAccount(deps.pool, email);
 	const check = () => passwordMatches(password, account?.passwordHash);
 	if (!(await limitAttempts(deps, email, check))) throw unauthorized('wrong_password');
-	return openSignIn(deps, account.userId);
+	const reply = await openSignIn(deps, account.userId);
+	// A password replaced during the check ended every sign-in but this one.
+	if (!(await keepsPassword(deps.pool, account))) throw unauthorized('wrong_password');
+	return reply;
 }
