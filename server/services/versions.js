@@ -12,19 +12,15 @@ function actionOf(before, after) {
  */
 export function nextVersion(entity, before, fields, now) {
 	const instant = before ? Math.max(now, Date.parse(before.updatedAt) + 1) : now;
-	const record = {
-		...(before ?? { id: fields.id ?? randomUUID(), status: 'active' }),
-		...fields,
-		updatedAt: new Date(instant).toISOString(),
-	};
+	const start = before ?? { id: fields.id ?? randomUUID(), status: 'active' };
+	// In Node 20, adding keys to a spread copy is several times slower than Object.assign.
+	const record = Object.assign({}, start, fields, { updatedAt: new Date(instant).toISOString() });
 	return { entity, record, action: actionOf(before, record) };
 }
 
 /** `nextVersion` for a collected record that a user wrote. */
-export const editedVersion = (entity, before, fields, { userId, now }) =>
-	nextVersion(
-		entity,
-		before,
-		{ ...fields, createdBy: before?.createdBy ?? userId, updatedBy: userId },
-		now,
-	);
+export function editedVersion(entity, before, fields, { userId, now }) {
+	const version = nextVersion(entity, before, fields, now);
+	Object.assign(version.record, { createdBy: before?.createdBy ?? userId, updatedBy: userId });
+	return version;
+}

@@ -9,7 +9,7 @@ import { TABLES } from '../tables.js';
 async function storeVersions(db, { projectId, userId }, versions) {
 	const byEntity = groupBy(versions, ({ entity }) => entity);
 	for (const entity of Object.keys(TABLES).filter((name) => byEntity.has(name))) {
-		const rows = byEntity.get(entity).map(({ record, seq }) => ({ ...record, seq, projectId }));
+		const rows = byEntity.get(entity).map(({ record, seq }) => ({ seq, projectId, ...record }));
 		await upsertRows(db, entity, [...indexById(rows).values()]);
 	}
 	await insertAuditEntries(
@@ -33,7 +33,7 @@ export async function openWriter(db, clock, author) {
 		await storeVersions(
 			db,
 			author,
-			versions.map((version) => ({ ...version, seq: ++seq })),
+			versions.map((version) => ({ seq: ++seq, ...version })),
 		);
 		await advanceCounter(db, author.projectId, seq);
 	}
