@@ -1,5 +1,9 @@
 import { createScan, WHOLE } from './scan.js';
 
+// With its defaults, PostgreSQL sorts on disk and reads a whole table for a few villages' rows.
+const TUNING = `SET LOCAL work_mem = '64MB'; SET LOCAL random_page_cost = 1.1;
+	SET LOCAL max_parallel_workers_per_gather = 0`;
+
 const finite = (value) => (Number.isFinite(value) ? value : null);
 
 const aggregatesOf = (node) =>
@@ -50,7 +54,7 @@ export async function evaluateFormulas(db, trees, scope) {
 		return scans.get(name);
 	}
 	const outcomes = trees.map((tree) => plan(tree, scanOf, scope));
-	await db.query("SET LOCAL work_mem = '64MB'");
+	await db.query(TUNING);
 	for (const scan of scans.values()) await scan.run(db);
 	return outcomes.map((outcome) => outcome());
 }

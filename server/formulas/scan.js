@@ -28,8 +28,9 @@ function monthEndsSql({ since, months, columns, figures, rows }) {
 	return `WITH records AS MATERIALIZED (
 			SELECT ${folded.join(', ')} ${rows} GROUP BY ${alike.join(', ')}
 		)
-		${select('key', figures)}
-		FROM records JOIN unnest(${months}) AS key ON since <= key GROUP BY key`;
+		SELECT standing.* FROM unnest(${months}) AS key, LATERAL (
+			${select('key', figures)} FROM records WHERE since <= key HAVING count(*) > 0
+		) standing`;
 }
 
 /**
