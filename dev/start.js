@@ -1,5 +1,6 @@
 /** `npm run dev`: the dev database, the real server and the app, until Ctrl-C. */
 import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -12,6 +13,8 @@ import { startDevServer } from './server.js';
 
 const API_PORT = 3000;
 const APP_PORT = 8081;
+
+const localUrl = (port) => `http://127.0.0.1:${port}`;
 
 async function startApi({ lan }) {
 	const databaseUrl = devDatabaseUrl();
@@ -28,25 +31,35 @@ const startBundler = ({ lan }, port, apiPort) =>
 		env: { EXPO_PUBLIC_DEV_API_PORT: String(apiPort) },
 	});
 
-/** Waits for the bundler, and gives the `host:port` that it tells a phone to use. */
-async function bundlerAddress(port) {
-	const headers = { 'expo-platform': 'android', accept: 'application/json' };
-	for (;;) {
-		const reply = await fetch(`http://127.0.0.1:${port}`, { headers }).catch(() => null);
-		if (reply?.ok) return (await reply.json()).extra.expoClient.hostUri;
-		await sleep(250, null, { ref: false });
-	}
+/** Waits for the bundler and has it build the app, so that the printed address opens at once. */
+async function buildApp(url) {
+	let page;
+	while (!(page = await fetch(url).catch(() => null))) await sleep(250, null, { ref: false });
+	console.log('Building the app. The first time takes about a minute.');
+	const [, script] = (await page.text()).match(/<script src="([^"]+)"/);
+	await (await fetch(new URL(script, url))).arrayBuffer();
 }
 
-function announce({ lan }, address, api) {
-	const logins = Object.entries(DEV_LOGINS).map(
-		([role, { email, password }]) => `  ${role.padEnd(12)}${email.padEnd(26)}${password}`,
-	);
-	console.log(`\nGramlekha is running at http://${address}`);
-	if (lan) console.log(`In Expo Go, open exp://${address}`);
-	console.log(
-		`The API is at ${api.url}\n\nSign in as:\n${logins.join('\n')}\n\nCtrl-C stops it.\n`,
-	);
+const lanAddresses = () =>
+	Object.values(networkInterfaces())
+		.flat()
+		.filter(({ family, internal }) => family === 'IPv4' && !internal);
+
+function announce({ lan }, port, apiPort) {
+	const phones = lan ? lanAddresses() : [];
+	const lines = [
+		`Gramlekha is running at ${localUrl(port)}`,
+		...phones.map(({ address }) => `In Expo Go, open exp://${address}:${port}`),
+		`Its API is at ${localUrl(apiPort)}`,
+		'',
+		'Sign in as:',
+		...Object.entries(DEV_LOGINS).map(
+			([role, { email, password }]) => `  ${role.padEnd(12)}${email.padEnd(26)}${password}`,
+		),
+		'',
+		'Ctrl-C stops everything.',
+	];
+	console.log(`\n${lines.join('\n')}\n`);
 }
 
 async function main() {
@@ -55,7 +68,10 @@ async function main() {
 	const port = await freePort(APP_PORT);
 	const bundler = startBundler(options, port, api.port);
 	for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => bundler.kill());
-	bundlerAddress(port).then((address) => announce(options, address, api));
+	buildApp(localUrl(port)).then(
+		() => announce(options, port, api.port),
+		(error) => bundler.killed || console.error(`The app did not build: ${error.message}`),
+	);
 
 	const [code] = await once(bundler, 'exit');
 	await api.stop();

@@ -1,15 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-function memoryStorage() {
-	const values = new Map();
-	return {
-		getItem: async (key) => values.get(key) ?? null,
-		multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-		multiSet: async (pairs) => pairs.forEach(([key, value]) => values.set(key, value)),
-		multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-		getAllKeys: async () => [...values.keys()],
-	};
-}
+import { createMemoryStorage } from '@/dev/memoryStorage';
 
 function memorySecrets() {
 	const values = new Map();
@@ -45,7 +36,7 @@ const mocks = (...names) =>
  */
 export const createMemoryDevice = (apiUrl) => ({
 	apiUrl,
-	storage: memoryStorage(),
+	storage: createMemoryStorage(),
 	secrets: memorySecrets(),
 	network: switchableNetwork(),
 	location: mocks('capture'),
