@@ -5,6 +5,13 @@ import { addressOf, ApiError, expectShape, readReply } from './client.js';
 
 const PHOTO_TIMEOUT_MS = 180_000;
 
+/** A batch can shrink but a record cannot, so its longest gets the time that it takes on 2G. */
+const MS_PER_CHARACTER = 1.5;
+const extraTimeFor = (changes) =>
+	Math.round(
+		MS_PER_CHARACTER * Math.max(...changes.map((change) => JSON.stringify(change).length)),
+	);
+
 const id = z.string();
 const copySchema = z.object({ id, villageId: id, updatedAt: z.string() });
 
@@ -38,7 +45,8 @@ const answersEach = (changes, results) =>
 /** The requests of a sync. `photos` is the device's photo store. */
 export const syncApi = (client, photos) => ({
 	async push({ since, changes }, signal) {
-		const { data } = await client.post('/sync/push', { since, changes }, { signal });
+		const timeout = client.defaults.timeout + extraTimeFor(changes);
+		const { data } = await client.post('/sync/push', { since, changes }, { signal, timeout });
 		const { results } = expectShape(pushSchema, data);
 		if (!answersEach(changes, results)) throw new ApiError({ code: 'bad_reply' });
 		return data;

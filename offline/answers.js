@@ -1,7 +1,9 @@
 /** What the server's answer to a push does to the queue and to the copies. */
+import { parentIdOf } from '../schemas/entities.js';
 import { closeChange, putChange } from './changes.js';
-import { asCopy, copyOf, readCopies, swapCopies } from './copies.js';
+import { asCopy, copyOf, findCopy, readCopies, swapCopies } from './copies.js';
 import { UNSENT } from './layout.js';
+import { parentEntityOf } from './lists.js';
 
 /** The server's copy after it accepted a request, as far as the phone can know it. */
 function acceptedCopy({ record, baseUpdatedAt }, { updatedAt }, held, userId) {
@@ -25,6 +27,15 @@ async function moveMembers(tx, from, { id, villageId }) {
 	);
 }
 
+/** The server gives a member or an entry its parent's village, whichever the phone sent. */
+async function inParentsVillage(tx, entity, copy) {
+	const parentEntity = parentEntityOf(entity, copy);
+	const parent =
+		parentEntity &&
+		(await findCopy(tx, parentEntity, parentIdOf(entity, copy), { villageId: copy.villageId }));
+	return parent ? { ...copy, villageId: parent.villageId } : copy;
+}
+
 async function keepIfNewer(tx, entity, held, copy, holdsVillage) {
 	if (held ? held.updatedAt >= copy.updatedAt : !holdsVillage(copy.villageId)) return;
 	await swapCopies(tx, entity, [{ before: held, after: copy }]);
@@ -34,7 +45,7 @@ async function keepIfNewer(tx, entity, held, copy, holdsVillage) {
 }
 
 /** Applies the answer to one request, unless its change has been withdrawn since. */
-export async function applyAnswer(tx, request, answer, { userId, holdsVillage }) {
+export async function applyAnswer(tx, request, answer, holdsVillage) {
 	const { sent, editedSinceSent, rejection, server, tryAgain, ...change } =
 		tx.get(UNSENT, request.record.id) ?? {};
 	if (sent?.changeId !== request.changeId) return;
@@ -45,7 +56,9 @@ export async function applyAnswer(tx, request, answer, { userId, holdsVillage })
 
 	const held = await copyOf(tx, change.entity, sent.record);
 	const isConflict = answer.result === 'conflict';
-	const copy = isConflict ? asCopy(answer.server) : acceptedCopy(sent, answer, held, userId);
+	const copy = isConflict
+		? asCopy(answer.server)
+		: await inParentsVillage(tx, change.entity, acceptedCopy(sent, answer, held, tx.userId));
 	await keepIfNewer(tx, change.entity, held, copy, holdsVillage);
 
 	if (isConflict) putChange(tx, { ...change, server: copy, tryAgain: editedSinceSent });

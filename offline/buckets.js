@@ -2,7 +2,7 @@
  * A bucket is a named set of items with ids. Its own key holds how many parts it has, and
  * `<key>#0`, `<key>#1`... hold the parts. Buckets are read on demand and then kept in memory.
  */
-import { indexById } from '../lib/collections.js';
+import { indexById, unique } from '../lib/collections.js';
 import { StoreError } from './errors.js';
 import { planParts } from './parts.js';
 
@@ -15,7 +15,7 @@ export function createBuckets(storage, prefix) {
 	const readKeys = async (keys) => new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
 
 	async function load(names) {
-		const missing = names.filter((name) => !loaded.has(name));
+		const missing = unique(names).filter((name) => !loaded.has(name));
 		if (missing.length === 0) return;
 		const heads = await readKeys(missing.map(headKey));
 		const keysOf = (name) => partKeys(name, Number(heads.get(headKey(name)) ?? 0));
@@ -64,5 +64,5 @@ export function createBuckets(storage, prefix) {
 		for (const name of [...loaded.keys()].filter(test)) loaded.delete(name);
 	}
 
-	return { load, all, get, commit, unload };
+	return { load, isLoaded: (name) => loaded.has(name), all, get, commit, unload };
 }

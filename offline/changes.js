@@ -28,6 +28,9 @@ export function syncStateOf({ server, rejection }) {
 	return rejection ? 'rejected' : 'pending';
 }
 
+/** A wait for GPS that an earlier launch began is over, since no fix will come for it. */
+export const awaitsLocation = (db, { heldIn }) => heldIn === db.launchId;
+
 /** Every change, oldest first. */
 export const queueOf = (db) => [...db.all(UNSENT)].sort((a, b) => a.order - b.order);
 

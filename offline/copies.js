@@ -1,5 +1,6 @@
 /** The server's copies of records, which are kept apart from unsent changes. */
 import { groupBy } from '../lib/collections.js';
+import { ENTITIES } from '../schemas/entities.js';
 import { canChangeMonth, updateIndexes } from './indexes.js';
 import { bucketOf, monthOf, placesBucket, shelfOf } from './layout.js';
 import { bucketsOf, extendManifest } from './manifest.js';
@@ -22,7 +23,7 @@ async function findIn(db, buckets, ids) {
 
 /** The copies that index items `{ id, bucket }` point to. */
 export async function copiesAt(db, places) {
-	await db.load([...new Set(places.map(({ bucket }) => bucket))]);
+	await db.load(places.map(({ bucket }) => bucket));
 	return places.map(({ id, bucket }) => db.get(bucket, id));
 }
 
@@ -36,15 +37,18 @@ export async function findCopies(db, entity, ids, scope) {
 	);
 }
 
+/** The buckets to try before reading all that could hold a record. */
+function likelyBuckets(db, entity, scope, villageId) {
+	if (ENTITIES[entity].reviewed && !scope.months) return [];
+	if (villageId) return bucketsOf(db, entity, { ...scope, villageIds: [villageId] });
+	return bucketsOf(db, entity, scope).filter(db.isLoaded);
+}
+
 /** One copy, looked for first where the hint `{ villageId?, month?, toolCode? }` says. */
 export async function findCopy(db, entity, id, { villageId, month, toolCode } = {}) {
 	const scope = { toolCode, months: month && [month] };
-	if (villageId && (month || !canChangeMonth(entity))) {
-		const hinted = bucketsOf(db, entity, { ...scope, villageIds: [villageId] });
-		const [copy] = await findIn(db, hinted, [id]);
-		if (copy) return copy;
-	}
-	return (await findCopies(db, entity, [id], scope))[0];
+	const [copy] = await findIn(db, likelyBuckets(db, entity, scope, villageId), [id]);
+	return copy ?? (await findCopies(db, entity, [id], scope))[0];
 }
 
 /** The copy of a record of which some version is at hand. */

@@ -3,11 +3,12 @@ import { createBuckets } from './buckets.js';
 import { keyPrefix } from './layout.js';
 
 /** Collects edits, and reads as if they had been made. */
-function createTransaction(buckets) {
+function createTransaction(buckets, common) {
 	const edits = new Map();
 	const topics = new Set();
 	const stage = (name, id, item) => edits.set(name, (edits.get(name) ?? new Map()).set(id, item));
 	const tx = {
+		...common,
 		load: buckets.load,
 		get(name, id) {
 			const staged = edits.get(name)?.get(id);
@@ -26,7 +27,8 @@ function createTransaction(buckets) {
 	return { tx, edits, topics };
 }
 
-function createDatabase(buckets) {
+function createDatabase(buckets, identity) {
+	const common = { ...identity, get: buckets.get, all: buckets.all, isLoaded: buckets.isLoaded };
 	const listeners = new Set();
 	const wanted = new Set();
 	let lastTurn = Promise.resolve();
@@ -38,8 +40,7 @@ function createDatabase(buckets) {
 	}
 
 	const reader = {
-		get: buckets.get,
-		all: buckets.all,
+		...common,
 		load(names) {
 			names.forEach((name) => wanted.add(name));
 			return buckets.load(names);
@@ -47,12 +48,11 @@ function createDatabase(buckets) {
 	};
 
 	return {
-		get: buckets.get,
-		all: buckets.all,
+		...common,
 		read: (work) => inTurn(() => work(reader)),
 		write: (work) =>
 			inTurn(async () => {
-				const { tx, edits, topics } = createTransaction(buckets);
+				const { tx, edits, topics } = createTransaction(buckets, common);
 				const result = await work(tx);
 				await buckets.commit(edits);
 				if (topics.size > 0) listeners.forEach((listener) => listener(topics));
@@ -73,9 +73,10 @@ const openDatabases = new WeakMap();
  * A user's database. Opening it twice gives the same one, because a second cache could write
  * stale parts over newer ones, for example when a GPS fix arrives after she signed in again.
  */
-export function openDatabase(storage, userId) {
+export function openDatabase(storage, userId, newId) {
 	if (!openDatabases.has(storage)) openDatabases.set(storage, {});
 	return (openDatabases.get(storage)[userId] ??= createDatabase(
 		createBuckets(storage, keyPrefix(userId)),
+		{ userId, launchId: newId() },
 	));
 }

@@ -38,7 +38,7 @@ function raiseLatest(tx, entry) {
 
 async function updateLatest(tx, swaps) {
 	const entries = swaps.flatMap(({ before, after }) => [before, after]).filter(Boolean);
-	await tx.load([...new Set(entries.map(latestOf))]);
+	await tx.load(entries.map(latestOf));
 	for (const { before, after } of swaps) {
 		const stays = isActive(after) && after.villageId === before?.villageId;
 		if (isActive(before) && !stays) await lowerLatest(tx, before);

@@ -38,23 +38,28 @@ async function uploadStory({ store, api, signal }, id, onPhoto) {
 	}
 }
 
-/** Sends every photo that is due. A failure is given back, not thrown, so the pull still runs. */
+/** A failure holds up its own story, or all of them if the link is to blame, but never the pull. */
+function putOff({ store, failures, setAside }, story, error) {
+	const stories =
+		error.code === 'server_error' ? [story] : storiesWithPhotosDue(store.internals.db);
+	stories.forEach(({ id }) => setAside.add(id));
+	failures.push(error);
+}
+
+/** Sends every photo that is due. */
 export async function uploadPhotos(run) {
 	const { db } = run.store.internals;
 	let done = 0;
-	let failure;
 	const onPhoto = () => {
 		const remaining = storiesWithPhotosDue(db).flatMap(photosLeft).length;
 		run.report({ phase: 'photos', done: done++, remaining });
 	};
-	for (const { id } of storiesWithPhotosDue(db)) {
+	for (const story of storiesWithPhotosDue(db)) {
 		try {
-			await uploadStory(run, id, onPhoto);
+			if (!run.setAside.has(story.id)) await uploadStory(run, story.id, onPhoto);
 		} catch (error) {
-			if (isRefusal(error)) await db.write((tx) => markRefused(tx, id, error));
-			else if (error.code === 'server_error') failure = error;
-			else return error;
+			if (isRefusal(error)) await db.write((tx) => markRefused(tx, story.id, error));
+			else putOff(run, story, error);
 		}
 	}
-	return failure;
 }

@@ -22,13 +22,13 @@ function refreshChange(tx, copy) {
 	else if (change?.accepted && change.base !== copy.updatedAt) closeChange(tx, change, copy);
 }
 
-async function applyRecords(tx, entity, records, userId) {
+async function applyRecords(tx, entity, records) {
 	const held = await copiesOf(tx, entity, records);
 	const swaps = records.map((record) => {
 		const before = held.get(record.id);
 		return { before, after: pulledCopy(record, before) };
 	});
-	if (stateOf(tx).restart) await noteArrivals(tx, entity, swaps, userId);
+	if (stateOf(tx).restart) await noteArrivals(tx, entity, swaps);
 	const changed = swaps.filter(({ before, after }) => !sameValue(before, after));
 	await swapCopies(tx, entity, changed);
 	changed.forEach(({ after }) => refreshChange(tx, after));
@@ -47,9 +47,9 @@ async function applyPage(tx, page, { session, villageIds, phoneTime }) {
 		await dropCopies(tx, entity, await findCopies(tx, entity, removed));
 	}
 	for (const entity of ENTITY_NAMES.filter((name) => records[name]?.length > 0)) {
-		await applyRecords(tx, entity, records[entity], session.user.id);
+		await applyRecords(tx, entity, records[entity]);
 	}
-	if (!more && stateOf(tx).restart) await finishRestart(tx, session.user.id);
+	if (!more && stateOf(tx).restart) await finishRestart(tx);
 	updateState(tx, { cursor, more, ...(!more && { lastSyncedAt: serverTime }) });
 }
 
@@ -61,7 +61,7 @@ export async function pullChanges({ store, api, clock, signal, report, paces }) 
 	do {
 		const { cursor: since, pickedVillageIds: villageIds } = stateOf(db);
 		const request = { since, villageIds, limit: paces.pull.size() };
-		const page = await paces.pull.measure(() => api.pull(request, signal));
+		const page = await paces.pull.measure(request.limit, () => api.pull(request, signal));
 		await db.write((tx) => applyPage(tx, page, { session, villageIds, phoneTime: clock.now() }));
 		done += ENTITY_NAMES.reduce((sum, name) => sum + (page.records[name]?.length ?? 0), 0);
 		report({ done, remaining: page.remaining });

@@ -6,30 +6,57 @@ import { putChange } from './changes.js';
 import { UNSENT } from './layout.js';
 import { stateOf, updateState } from './state.js';
 
+/** Beyond this the server is taken to be failing on everything. */
+const FAILURES_PER_RUN = 12;
+
 async function applyReply(tx, store, changes, { results, cursor }) {
-	const { user, villages } = store.setup();
+	const { villages } = store.setup();
 	const knowsVillages = Boolean(stateOf(tx).cursor);
 	const holdsVillage = (villageId) => !knowsVillages || villages.some(({ id }) => id === villageId);
 	for (const [index, request] of changes.entries()) {
-		await applyAnswer(tx, request, results[index], { userId: user.id, holdsVillage });
+		await applyAnswer(tx, request, results[index], holdsVillage);
 	}
 	if (cursor) updateState(tx, { cursor });
 }
 
-/** Sends batches until nothing is ready. Gives how many changes the server accepted. */
-export async function pushChanges({ store, api, signal, report, paces }) {
-	const { db, launchId } = store.internals;
-	let accepted = 0;
-	for (let done = 0; ;) {
-		const changes = await db.write((tx) => freezeBatch(tx, store.internals, paces.push.size()));
-		if (changes.length === 0) return accepted;
-		report({ phase: 'push', done, remaining: readyChanges(db, launchId).length });
-		const since = stateOf(db).cursor;
-		const reply = await paces.push.measure(() => api.push({ since, changes }, signal));
+/**
+ * If the server fails on a batch, smaller ones follow at once until the change that it fails on is
+ * alone. That one is set aside for this run, so that it cannot hold up the rest.
+ */
+function narrowDown({ failures, setAside }, changes, error) {
+	if (error.status !== 500 || failures.length >= FAILURES_PER_RUN) throw error;
+	failures.push(error);
+	if (changes.length === 1) setAside.add(changes[0].record.id);
+}
+
+async function sendBatch(run, changes) {
+	const { store, api, signal, paces } = run;
+	const { db } = store.internals;
+	const since = stateOf(db).cursor;
+	try {
+		const reply = await paces.push.measure(changes.length, () =>
+			api.push({ since, changes }, signal),
+		);
 		await db.write((tx) => applyReply(tx, store, changes, reply));
-		done += changes.length;
-		accepted += reply.results.filter(({ result }) => result === 'synced').length;
+		return reply.results;
+	} catch (error) {
+		narrowDown(run, changes, error);
+		return [];
 	}
+}
+
+/** Sends batches until nothing is ready. Gives how many changes the server accepted. */
+export async function pushChanges(run) {
+	const { store, report, paces, setAside } = run;
+	const { db, newId } = store.internals;
+	const nextBatch = () =>
+		db.write((tx) => freezeBatch(tx, { size: paces.push.size(), setAside, newId }));
+	const answers = [];
+	for (let changes = await nextBatch(); changes.length > 0; changes = await nextBatch()) {
+		report({ phase: 'push', done: answers.length, remaining: readyChanges(db, setAside).length });
+		answers.push(...(await sendBatch(run, changes)));
+	}
+	return answers.filter(({ result }) => result === 'synced').length;
 }
 
 /**

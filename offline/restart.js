@@ -38,10 +38,10 @@ function resend(tx, change, { before: mine, after: theirs }) {
 }
 
 /** Runs in the write that replaces or drops the copies, so that no kill can come between. */
-function rescueOwnWork(tx, entity, swaps, userId) {
+function rescueOwnWork(tx, entity, swaps) {
 	if (stateOf(tx).restart !== 'restored') return;
 	let order = nextOrder(tx);
-	for (const swap of swaps.filter(({ before }) => before?.updatedBy === userId)) {
+	for (const swap of swaps.filter(({ before }) => before?.updatedBy === tx.userId)) {
 		const { id } = swap.before;
 		const waiting = tx.get(UNSENT, id);
 		if (!waiting || waiting.accepted) resend(tx, { id, entity, order: order++ }, swap);
@@ -49,10 +49,10 @@ function rescueOwnWork(tx, entity, swaps, userId) {
 }
 
 /** Notes the records that a page of a restart has brought, as `{ before?, after }`. */
-export async function noteArrivals(tx, entity, swaps, userId) {
+export async function noteArrivals(tx, entity, swaps) {
 	await tx.load([SEEN]);
 	const firstSeen = swaps.filter(({ after }) => !tx.get(SEEN, after.id));
-	rescueOwnWork(tx, entity, firstSeen, userId);
+	rescueOwnWork(tx, entity, firstSeen);
 	firstSeen.forEach(({ after }) => tx.put(SEEN, { id: after.id }));
 }
 
@@ -83,7 +83,7 @@ function rebuildManifest(tx, entity, copies) {
 }
 
 /** Ends a restart by dropping every copy that it did not bring. */
-export async function finishRestart(tx, userId) {
+export async function finishRestart(tx) {
 	await tx.load([SEEN]);
 	for (const entity of ENTITY_NAMES) {
 		const copies = await readCopies(tx, entity);
@@ -92,7 +92,6 @@ export async function finishRestart(tx, userId) {
 			tx,
 			entity,
 			gone.map((before) => ({ before })),
-			userId,
 		);
 		await dropCopies(tx, entity, gone);
 		rebuildManifest(

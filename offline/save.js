@@ -40,14 +40,14 @@ const changesNothing = ({ entity, record, opened }) =>
 	opened.reviewState !== 'returned' &&
 	changedFields(entity, opened, record).length === 0;
 
-/** Queues `{ entity, record, opened }`. With `heldIn`, it waits for a GPS fix in that launch. */
-export async function saveRecord(tx, { entity, record, opened }, heldIn) {
+/** Queues `{ entity, record, opened }`. With `locate`, it is not sent until `settleLocation`. */
+export async function saveRecord(tx, { entity, record, opened }, { locate }) {
 	const edit = { entity, record: ownFields(entity, record), opened };
 	const waiting = tx.get(UNSENT, record.id);
 	// Only an entry can be new and yet have a copy: its month was entered before and retired.
 	const copy =
 		opened || entity === 'entry' ? await copyOf(tx, entity, opened ?? record) : undefined;
-	if (copy && !waiting && !heldIn && changesNothing(edit)) return;
+	if (copy && !waiting && !locate && changesNothing(edit)) return;
 	const change = waiting
 		? laterEdit(edit, copy, waiting)
 		: {
@@ -57,7 +57,7 @@ export async function saveRecord(tx, { entity, record, opened }, heldIn) {
 				uploaded: copy?.photoPaths,
 				...firstEdit(edit, copy),
 			};
-	putChange(tx, heldIn ? { ...change, heldIn } : change);
+	putChange(tx, locate ? { ...change, heldIn: tx.launchId } : change);
 }
 
 /** Ends a record's wait for GPS. Without a point it keeps the one that it had, if any. */

@@ -6,11 +6,13 @@ import { openDatabase } from './database.js';
 import { putDraft, readDraft, readDrafts, removeDraft } from './drafts.js';
 import { StoreError } from './errors.js';
 import { LAYOUT_VERSION, START_UP, UNSENT } from './layout.js';
-import { createOverlay } from './overlay.js';
+import { listRecords } from './lists.js';
+import { readRecord, viewOf } from './overlay.js';
 import { remember } from './remember.js';
 import { saveRecord, settleLocation } from './save.js';
 import { pickVillages, readSetup, setupSources } from './setup.js';
 import { stampVersion, stateOf } from './state.js';
+import { latestMonths, monthsOf, returnedRecords } from './summaries.js';
 import { bestTime } from './time.js';
 import { SYNC_WANTED } from './topics.js';
 
@@ -27,13 +29,11 @@ const countedIdOf = ({ entity, record }) => (entity === 'member' ? record.househ
  * reached storage when its promise resolves. docs/sync.md lists the methods.
  */
 export async function openStore({ storage, clock, newId, user, project }) {
-	const db = openDatabase(storage, user.id);
+	const db = openDatabase(storage, user.id, newId);
 	await db.read((reader) => reader.load(START_UP));
 	if (stateOf(db).version > LAYOUT_VERSION) throw new StoreError('app_outdated');
 
 	const session = { user, project };
-	const launchId = newId();
-	const overlay = createOverlay({ userId: user.id, launchId });
 
 	const reading =
 		(read) =>
@@ -67,7 +67,7 @@ export async function openStore({ storage, clock, newId, user, project }) {
 
 	const describe = (change) => ({
 		entity: change.entity,
-		record: overlay.viewOf(change),
+		record: viewOf(db, change),
 		syncState: syncStateOf(change),
 		rejection: change.rejection,
 		server: change.server,
@@ -79,7 +79,7 @@ export async function openStore({ storage, clock, newId, user, project }) {
 
 	const save = writing(async (tx, edits, { draftId, locate = [] } = {}) => {
 		for (const edit of edits) {
-			await saveRecord(tx, edit, locate.includes(edit.record.id) ? launchId : undefined);
+			await saveRecord(tx, edit, { locate: locate.includes(edit.record.id) });
 		}
 		if (draftId) await removeDraft(tx, draftId);
 	}, SYNC_WANTED);
@@ -88,11 +88,11 @@ export async function openStore({ storage, clock, newId, user, project }) {
 		subscribe: db.subscribe,
 		setup,
 		rules,
-		list: reading(overlay.list),
-		get: reading(overlay.get),
-		months: (entity) => overlay.months(db, entity),
-		latestMonths: reading(overlay.latestMonths),
-		returned: reading(overlay.returned),
+		list: reading(listRecords),
+		get: reading(readRecord),
+		months: (entity) => monthsOf(db, entity),
+		latestMonths: reading(latestMonths),
+		returned: reading(returnedRecords),
 
 		save,
 		settleLocation: writing(settleLocation, SYNC_WANTED),
@@ -115,6 +115,6 @@ export async function openStore({ storage, clock, newId, user, project }) {
 		holdVillages: writing(pickVillages, SYNC_WANTED),
 
 		/** For the sync engine alone. */
-		internals: { db, session, launchId, newId },
+		internals: { db, session, newId },
 	};
 }

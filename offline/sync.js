@@ -12,23 +12,26 @@ import { SYNC_WANTED } from './topics.js';
 
 const IDLE = { running: false, phase: null, done: 0, remaining: 0 };
 
-/** Push, photos, pull; and again while a pull frees changes that the server then accepts. */
-async function syncOnce(run) {
+/**
+ * Push, photos, pull; and again while a pull frees changes that the server then accepts. A step
+ * throws what ends the run, and adds to `failures` what holds up only one record.
+ */
+async function syncOnce(parts) {
+	const run = { ...parts, failures: [], setAside: new Set() };
 	const { store } = run;
-	let photoFailure;
 	await pushChanges(run);
 	do {
-		photoFailure ??= await uploadPhotos(run);
+		await uploadPhotos(run);
 		await pullChanges(run);
 		await store.internals.db.write((tx) => reviveRejections(tx, store.rules().today));
 	} while ((await pushChanges(run)) > 0);
-	photoFailure ??= await uploadPhotos(run);
-	if (photoFailure) throw photoFailure;
+	await uploadPhotos(run);
+	if (run.failures.length > 0) throw run.failures[0];
 }
 
-function hasWorkLeft({ db, launchId }) {
+function hasWorkLeft(db) {
 	const { cursor, more } = stateOf(db);
-	return !cursor || more || readyChanges(db, launchId).length + storiesWithPhotosDue(db).length > 0;
+	return !cursor || more || readyChanges(db).length + storiesWithPhotosDue(db).length > 0;
 }
 
 /**
@@ -68,7 +71,7 @@ export function createSync({ store, api, clock }) {
 		}
 		await db.trim();
 		report({ ...IDLE, problem });
-		return problem !== null && problem !== 'signed_out' && hasWorkLeft(store.internals);
+		return problem !== null && problem !== 'signed_out' && hasWorkLeft(db);
 	});
 
 	return {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 
-import { aHousehold, aMeeting } from '../../dev/records.js';
+import { aHousehold, aMeeting, aMember } from '../../dev/records.js';
 import { FATES } from './support/link.js';
 import { openOfflinePhone, RAMPUR } from './support/offlinePhone.js';
 import { several } from './support/several.js';
@@ -96,4 +96,32 @@ test('long records go in batches that are small in bytes too', async () => {
 		.map(({ args }) => Buffer.byteLength(JSON.stringify(args[0])));
 	assert.ok(Math.max(...sizes) < 1_000_000);
 	assert.deepEqual(phone.waiting(), []);
+});
+
+const serverFailure = () => Promise.reject({ code: 'server_error', status: 500 });
+
+test('a record on which the server fails stays pending and holds up only its own members', async () => {
+	const phone = await openOfflinePhone();
+	const households = several(100, () => aHousehold(RAMPUR));
+	const stuck = [households[2], aMember(households[2])];
+	await phone.add('household', ...households);
+	await phone.add('member', stuck[1]);
+	const fate = (send, { changes }) =>
+		changes.some(({ record }) => record.id === stuck[0].id) ? serverFailure() : send();
+	phone.link.plan('push', ...several(50, () => fate));
+	assert.equal(await phone.trySync(), 'server_error');
+	assert.deepEqual(
+		phone.store.unsent().map(({ record }) => record.id),
+		stuck.map(({ id }) => id),
+	);
+	assert.equal(phone.link.callsOf('pull').length, 1);
+});
+
+test('a server that fails on everything is not asked once for each record', async () => {
+	const phone = await openOfflinePhone();
+	await phone.add('household', ...several(100, () => aHousehold(RAMPUR)));
+	phone.link.plan('push', ...several(200, () => serverFailure));
+	assert.equal(await phone.trySync(), 'server_error');
+	assert.ok(phone.link.callsOf('push').length < 15);
+	assert.equal(phone.store.unsentCount(), 100);
 });

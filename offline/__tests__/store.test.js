@@ -90,6 +90,18 @@ describe('reading', () => {
 		}
 	});
 
+	test('members follow a household whose village is corrected before it was ever sent', async () => {
+		const phone = await openOfflinePhone();
+		const household = await phone.add('household', aHousehold(RAMPUR));
+		const member = await phone.add('member', aMember(household));
+		await phone.edit('household', household, { villageId: SONPUR });
+		for (const step of ['saved', 'pushed']) {
+			assert.deepEqual(await phone.listIds('member', { villageId: SONPUR }), [member.id], step);
+			assert.deepEqual(await phone.listIds('member', { villageId: RAMPUR }), [], step);
+			await phone.sync();
+		}
+	});
+
 	test('what has not changed keeps its identity', async () => {
 		const phone = await openOfflinePhone();
 		const { store } = phone;

@@ -2,7 +2,7 @@ import { ApiError } from '../../../api/client.js';
 
 const fail = (code) => Promise.reject(new ApiError({ code }));
 
-/** What can become of a request. Each takes `send`, which really makes it. */
+/** What can become of a request. Each takes `send`, which really makes it, then its arguments. */
 export const FATES = {
 	delivered: (send) => send(),
 	requestLost: () => fail('unreachable'),
@@ -30,11 +30,14 @@ export function createLink() {
 			function call(method, ...args) {
 				const replies = [];
 				link.calls.push({ method, args, replies });
-				return (plans[method].shift() ?? FATES.delivered)(async () => {
-					const reply = await api[method](...args);
-					replies.push(reply);
-					return reply;
-				});
+				return (plans[method].shift() ?? FATES.delivered)(
+					async () => {
+						const reply = await api[method](...args);
+						replies.push(reply);
+						return reply;
+					},
+					...args,
+				);
 			}
 			return {
 				push: (...args) => call('push', ...args),

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { openPhone } from './phone.js';
 
-/** A worker whose ids are fixed, because the stored fixture names them. */
 const WORKER = {
-	user: { id: '0b5f6e0a-3c1d-4e7b-9a42-6d8c1f2e7a10', name: 'Anita Toppo', role: 'field' },
+	user: { id: randomUUID(), name: 'Anita Toppo', role: 'field' },
 	project: { activeFrom: '2024-01-01', settings: { timeZone: 'Asia/Kolkata', lists: {} } },
 };
 
@@ -34,7 +33,7 @@ const aPage = (records = {}) => ({
  * A phone with no server, for tests of the store alone. Every push is accepted, and
  * `receive({ household: [...] })` hands it records as a pull would.
  */
-export async function openOfflinePhone(values) {
+export async function openOfflinePhone({ person = WORKER, values } = {}) {
 	const pages = [];
 	const accept = ({ record }) => ({
 		id: record.id,
@@ -46,7 +45,7 @@ export async function openOfflinePhone(values) {
 		pull: async ({ since }) => aPage({ ...(!since && { village: VILLAGES }), ...pages.shift() }),
 		uploadPhoto: async () => {},
 	};
-	const phone = await openPhone({ api, person: WORKER, values });
+	const phone = await openPhone({ api, person, values });
 	phone.receive = (records) => {
 		pages.push(records);
 		return phone.sync();
