@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { streamCsv, toCsv } from '../export/csv.js';
 import { writeZip } from '../export/zip.js';
-import { csvRows, unzip } from './support/zips.js';
+import { csvRows, unzip, zipToBuffer } from './support/zips.js';
 
 const roundTrip = (cell) =>
 	csvRows(
@@ -31,14 +30,10 @@ test('text never runs as a formula, and a negative number stays a number', () =>
 
 test('a zip holds texts, bytes and streamed rows', async () => {
 	const photo = randomBytes(100);
-	const out = new PassThrough();
-	const [bytes] = await Promise.all([
-		buffer(out),
-		writeZip(out, [
-			{ name: 'a.csv', content: toCsv([['नाम']]) },
-			{ name: 'b.csv', content: streamCsv(['n'], [[[1], [2]], [[3]]]) },
-			{ name: 'photos/c.jpg', content: photo, compress: false },
-		]),
+	const bytes = await zipToBuffer([
+		{ name: 'a.csv', content: toCsv([['नाम']]) },
+		{ name: 'b.csv', content: streamCsv(['n'], [[[1], [2]], [[3]]]) },
+		{ name: 'photos/c.jpg', content: photo, compress: false },
 	]);
 	assert.deepEqual(await unzip(bytes), {
 		'a.csv': Buffer.from('\ufeffनाम\r\n'),

@@ -1,7 +1,16 @@
+import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import Papa from 'papaparse';
 import yauzl from 'yauzl';
+
+import { writeZip } from '../../export/zip.js';
+
+/** The bytes that `writeZip` makes of some files. */
+export async function zipToBuffer(files) {
+	const zip = new PassThrough();
+	return (await Promise.all([buffer(zip), writeZip(zip, files)]))[0];
+}
 
 /** The files of a zip, as an object from each name to its bytes. */
 export async function unzip(bytes) {
