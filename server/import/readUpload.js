@@ -1,0 +1,83 @@
+import { invalid } from '../errors.js';
+import { checkRowCount, excerpt, isFilled } from './bounds.js';
+import { RowProblem } from './cells.js';
+import { KINDS } from './kinds.js';
+import { readSheets } from './sheets.js';
+import { headerFinder, missingColumn, tableOf } from './table.js';
+import { meansTotal } from './words.js';
+
+const BIRTH_FIELDS = ['birthYear', 'birthDate', 'age'];
+
+/** Totals, a header repeated on each page, and rows with only a serial number are no records. */
+function recordRowsOf({ rows, columns }) {
+	const used = columns.filter(({ field }) => field);
+	return rows.filter(
+		({ cells, firstText }) =>
+			used.some(({ field }) => isFilled(cells[field])) &&
+			!used.every(({ field, heading }) => excerpt(cells[field]) === heading) &&
+			!meansTotal(excerpt(firstText)),
+	);
+}
+
+/** A problem with the heading and the text of the cell that caused it. */
+function locate(problem, cells, columns) {
+	const sources = problem.field === 'birthYear' ? BIRTH_FIELDS : [problem.field];
+	const present = sources.filter((field) => field in cells);
+	const source = present.find((field) => isFilled(cells[field])) ?? present[0];
+	if (!source) return { ...problem };
+	const { heading } = columns.find(({ field }) => field === source);
+	return { ...problem, column: heading, value: excerpt(cells[source]) };
+}
+
+function readTable(table, readRow, sheet) {
+	return table.rows.map(({ number, cells, overflows }) => {
+		try {
+			if (overflows) throw new RowProblem('extra_cells');
+			return { sheet, number, ...readRow(cells) };
+		} catch (problem) {
+			if (!(problem instanceof RowProblem)) throw problem;
+			return { sheet, number, problem: locate(problem, cells, table.columns) };
+		}
+	});
+}
+
+/** Every visible sheet that has the needed columns. If none has, the nearest one's lack is named. */
+function listsAmong(sheets, findHeader) {
+	const headed = sheets
+		.filter(({ isHidden }) => !isHidden)
+		.map((sheet) => ({ sheet, header: findHeader(sheet) }))
+		.sort((a, b) => a.header.missing.length - b.header.missing.length);
+	const [lacking] = headed[0]?.header.missing ?? [];
+	if (lacking) throw missingColumn(lacking);
+	return headed
+		.filter(({ header }) => header.missing.length === 0)
+		.map(({ sheet, header }) => tableOf(sheet, header))
+		.map((table) => ({ ...table, rows: recordRowsOf(table) }));
+}
+
+/**
+ * Reads a file as a kind of list, without the database.
+ *
+ * @param {object} context `{ rules, villages, registeredOn }`
+ * @returns how its `sheets` were read, the names of `otherSheets`, and its `rows`, each with a
+ *   `number` and either clean records or a `problem`. Rows name their `sheet` if there are several.
+ */
+export async function readUpload(bytes, kindName, context) {
+	const kind = KINDS[kindName];
+	const { countHeadings, findHeader } = headerFinder(kind);
+	const sheets = await readSheets(bytes, countHeadings);
+	const tables = listsAmong(sheets, findHeader);
+
+	const count = tables.reduce((sum, { rows }) => sum + rows.length, 0);
+	if (count === 0) throw invalid('file_empty');
+	checkRowCount(count);
+
+	const readNames = tables.map(({ name }) => name);
+	return {
+		sheets: tables.map(({ rows, ...layout }) => layout),
+		otherSheets: sheets.map(({ name }) => name).filter((name) => !readNames.includes(name)),
+		rows: tables.flatMap((table) =>
+			readTable(table, kind.reader(context, table), tables.length > 1 ? table.name : undefined),
+		),
+	};
+}
