@@ -22,3 +22,14 @@ export const namedPeriod = (name, thisMonth) => ({
 
 /** A period as the API writes it: `2026-04..2026-06`, or one month. */
 export const writePeriod = ({ first, last }) => (first === last ? first : `${first}..${last}`);
+
+/** Months in order, gathered into unbroken `{ first, last }` periods. */
+export function periodsOf(months) {
+	const periods = [];
+	for (const month of months) {
+		const open = periods[periods.length - 1];
+		if (open?.last === shiftMonth(month, -1)) open.last = month;
+		else periods.push({ first: month, last: month });
+	}
+	return periods;
+}
