@@ -4,7 +4,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { toast } from '@/components/ui/Toast';
 import { useConfirm } from '@/context/DialogProvider';
+import { i18n } from '@/context/i18n';
 import { useWorkspace } from '@/context/WorkspaceProvider';
 import { createDraftKeeper } from '@/lib/draftKeeper';
 
@@ -18,7 +20,7 @@ function follow(keeper, subscribe, getValues) {
 	return () => {
 		unsubscribe();
 		leaving.remove();
-		keeper.flush();
+		keeper.flush().then(() => keeper.hasDraft() && toast(i18n.t('forms.draft.kept'), 'info'));
 	};
 }
 

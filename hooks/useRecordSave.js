@@ -2,10 +2,6 @@ import { useDevice } from '@/context/DeviceProvider';
 import { useWorkspace } from '@/context/WorkspaceProvider';
 import { rememberVillage } from '@/lib/usualVillage';
 
-function failAsNotSaved(cause) {
-	throw Object.assign(new Error('The record was not saved', { cause }), { code: 'not_saved' });
-}
-
 /**
  * `await write(changes, { locate })` stores a form's records, its own first, and drops its draft
  * in one write. With `locate`, the record gets its point afterwards; the save does not wait.
@@ -22,7 +18,7 @@ export function useRecordSave() {
 
 	return async (changes, { locate }) => {
 		const { id, villageId } = changes[0].record;
-		await store.save(changes, { draftId: id, locate: locate ? [id] : [] }).catch(failAsNotSaved);
+		await store.save(changes, { draftId: id, locate: locate ? [id] : [] });
 		if (locate) addPoint(id);
 		rememberVillage(storage, store.setup(), villageId);
 	};

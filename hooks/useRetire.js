@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui/Toast';
 import { useConfirm } from '@/context/DialogProvider';
 import { useWorkspace } from '@/context/WorkspaceProvider';
+import { useFormat } from '@/hooks/useFormat';
 import { isRetirable } from '@/lib/recordLife';
 import { ownName } from '@/lib/recordText';
 import { TOOLS } from '@/schemas/entry';
@@ -24,6 +25,7 @@ export function useRetire() {
 	const { t } = useTranslation();
 	const { store } = useWorkspace();
 	const confirm = useConfirm();
+	const format = useFormat();
 
 	async function ask(entity, record) {
 		const losses = Object.entries(await countDependants(store, entity, record))
@@ -44,8 +46,8 @@ export function useRetire() {
 			await store.retire(entity, record);
 			toast(t('common.retire.done'));
 			return true;
-		} catch {
-			toast(t('common.problems.not_saved'), 'danger');
+		} catch (error) {
+			toast(format.error(error), 'danger');
 			return false;
 		}
 	};

@@ -20,6 +20,6 @@ export function useSignOut() {
 			label: t('more.signOut.action'),
 			destructive: true,
 		});
-		if (agreed) await signOut().catch(() => toast(t('common.problems.unknown'), 'danger'));
+		if (agreed) await signOut().catch(() => toast(t('common.unknownError'), 'danger'));
 	};
 }

@@ -19,7 +19,7 @@ function useStoredNames(references) {
 		Object.fromEntries(await Promise.all(references.map((one) => readName(store, one))));
 	return useStoreQuery(['names', references.map(({ id }) => id)], REGISTERS, readNames, {
 		enabled: references.length > 0,
-	}).data;
+	});
 }
 
 /**
@@ -31,7 +31,7 @@ export function useWords(entity, records = [], names) {
 	const format = useFormat();
 	const rules = useRules();
 	const { allVillages, users } = useSetup();
-	const storedNames = useStoredNames(
+	const { data: storedNames, isLoading } = useStoredNames(
 		records
 			.flatMap((record) => (record ? referencesOf(entity, record) : []))
 			.filter(({ id }) => id && !names?.[id]),
@@ -40,6 +40,6 @@ export function useWords(entity, records = [], names) {
 		const nameIn = (list, id) => list.find((one) => one.id === id)?.name;
 		const nameOf = (id) =>
 			names?.[id] ?? storedNames?.[id] ?? nameIn(allVillages, id) ?? nameIn(users, id);
-		return { t, format, rules, nameOf };
-	}, [t, format, rules, names, storedNames, allVillages, users]);
+		return { t, format, rules, nameOf, isLoading };
+	}, [t, format, rules, names, storedNames, isLoading, allVillages, users]);
 }

@@ -54,5 +54,11 @@ export function createDraftKeeper(store, entity, { values: initial, opened, resu
 		}
 	}
 
-	return { note, flush, closeWith, isClosed: () => closed };
+	return {
+		note,
+		flush,
+		closeWith,
+		isClosed: () => closed,
+		hasDraft: () => !closed && kept !== null && kept !== untouched,
+	};
 }

@@ -32,7 +32,7 @@ async function findUnfinished(store, { entity, fixed }) {
 	return drafts.filter((draft) => draft.entity === entity && !draft.opened && fits(draft)).at(-1);
 }
 
-async function openNew({ store, newId, usualVillageId }, form, opened = null) {
+async function openNew({ store, newId, usualVillageId }, form) {
 	const { entity, id = newId(), defaults, fixed } = form;
 	const values = {
 		villageId: await usualVillageId(),
@@ -41,7 +41,7 @@ async function openNew({ store, newId, usualVillageId }, form, opened = null) {
 		...given(fixed),
 		id,
 	};
-	return { values, opened, isNew: true };
+	return { values, opened: null, isNew: true };
 }
 
 async function openRecord({ store }, { entity, extras }, record) {
@@ -65,6 +65,6 @@ export async function openForm(phone, form) {
 
 	const record = await store.get(entity, id, hint);
 	// An entry's id is known before it exists, and a retired month is entered afresh under it.
-	if (entity === 'entry' && record?.status !== 'active') return openNew(phone, form, record);
+	if (entity === 'entry' && record?.status !== 'active') return openNew(phone, form);
 	return record && openRecord(phone, form, record);
 }

@@ -44,7 +44,7 @@ export function formatsFor(language, t) {
 		option: (options, code) => label(options.find((option) => option.code === code)?.label),
 		choice: (set, code) => (code ? t(`records.choices.${set}.${code}`) : NO_VALUE),
 		error: ({ code, params }) =>
-			t([`errors.${code}`, `common.problems.${code}`, 'common.problems.unknown'], {
+			t([`errors.${code}`, 'common.unknownError'], {
 				replace: params,
 			}),
 	};

@@ -62,7 +62,12 @@ export default function SignInScreen() {
 							variant="plain"
 							role="link"
 							label={t('auth.setPassword')}
-							onPress={() => router.push('/set-password')}
+							onPress={() =>
+								router.push({
+									pathname: '/set-password',
+									params: { email: form.getValues('email') },
+								})
+							}
 						/>
 					</View>
 				</ScrollingForm>

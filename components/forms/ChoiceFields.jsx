@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/forms/Field';
@@ -111,7 +112,7 @@ export function MemberListField({ villageId, among, allLabel, emptyText, ...fram
 /** A record's village. `useRecordForm` presets her only one, or the one she last used. */
 export function VillageField(props) {
 	const { t } = useTranslation();
-	const options = useVillageOptions();
+	const options = useVillageOptions({ chosen: useWatch({ name: 'villageId' }) });
 	return (
 		<DropdownField
 			name="villageId"

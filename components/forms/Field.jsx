@@ -23,7 +23,8 @@ function FieldError({ error }) {
 
 /**
  * The frame of every field: its label, a `hint`, the control, its error, and anything `below`.
- * `children({ value, onChange, onBlur, invalid })` draws the control.
+ * `children({ value, onChange, onBlur, invalid })` draws the control. `optional` is said in the
+ * label, unless it is `'unsaid'`.
  */
 export function Field({ name, label, optional, hint, below, className, children }) {
 	const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function Field({ name, label, optional, hint, below, className, children 
 			{Boolean(label) && (
 				<Text variant="strong">
 					{label}
-					{optional && <Text variant="muted"> {t('forms.optional')}</Text>}
+					{optional === true && <Text variant="muted"> {t('forms.optional')}</Text>}
 				</Text>
 			)}
 			{Boolean(hint) && (

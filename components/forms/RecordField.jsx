@@ -57,8 +57,7 @@ export function RecordField({ name, field, ...props }) {
 	const { entity } = useFormParts();
 	const described = field ?? ENTITIES[entity].fields[name];
 	const label = fieldLabel(name, described, { t, format });
-	return CONTROLS[described.kind](
-		{ name, label, optional: described.optional, ...props },
-		described,
-	);
+	// Every household question may be skipped, and saying so on each would invite it.
+	const optional = described.label ? 'unsaid' : described.optional;
+	return CONTROLS[described.kind]({ name, label, optional, ...props }, described);
 }

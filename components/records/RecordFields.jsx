@@ -1,5 +1,6 @@
 import { Group } from '@/components/ui/Card';
 import { ValueRow } from '@/components/ui/Row';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useWords } from '@/hooks/useWords';
 import { recordRows, showsAny } from '@/lib/recordText';
 
@@ -8,7 +9,9 @@ import { recordRows, showsAny } from '@/lib/recordText';
  * field names; `names` is as for `useWords`.
  */
 export function RecordFields({ entity, record, names, only, omit = [] }) {
-	const rows = recordRows(entity, record, useWords(entity, [record], names)).filter(
+	const words = useWords(entity, [record], names);
+	if (words.isLoading) return <Skeleton rows={2} />;
+	const rows = recordRows(entity, record, words).filter(
 		(row) => (!only || showsAny(row, only)) && !showsAny(row, omit),
 	);
 	return (

@@ -35,14 +35,16 @@ export function OverflowMenu({ name, actions }) {
 			</Menu.Trigger>
 			<Menu.Portal>
 				<Menu.Overlay style={StyleSheet.absoluteFill}>
-					<Menu.Content align="end" insets={insets}>
-						<View
-							style={variables}
-							className="min-w-48 overflow-hidden rounded-card border border-outline bg-card py-1"
-						>
-							{actions.map((action) => (
-								<Action key={action.label} {...action} />
-							))}
+					<Menu.Content asChild align="end" insets={insets}>
+						<View>
+							<View
+								style={variables}
+								className="min-w-48 overflow-hidden rounded-card border border-outline bg-card py-1"
+							>
+								{actions.map((action) => (
+									<Action key={action.label} {...action} />
+								))}
+							</View>
 						</View>
 					</Menu.Content>
 				</Menu.Overlay>

@@ -12,7 +12,7 @@ const EVERY = 'every';
  */
 export function VillageFilter({ value, onChange, online }) {
 	const { t } = useTranslation();
-	const villages = useVillageOptions({ online });
+	const villages = useVillageOptions({ online, chosen: value });
 	const options = useMemo(
 		() => [{ value: EVERY, label: t('common.allVillages') }, ...villages],
 		[t, villages],

@@ -45,10 +45,7 @@ export default {
 		title: 'This screen stopped working',
 		message: 'Everything that you saved is safe on this phone.',
 	},
-	problems: {
-		unknown: 'Something went wrong. Try again.',
-		not_saved: 'Not saved. The phone may be full. Free some space and try again.',
-	},
+	unknownError: 'Something went wrong. Try again.',
 	state: {
 		local: 'Draft',
 		pending: 'Pending',

@@ -15,6 +15,7 @@ export default {
 	age: 'Age {{years}}',
 	draft: {
 		unfinished: 'You have an unfinished form',
+		kept: 'Kept in Drafts',
 		resume: 'Continue',
 		resumed: 'Your earlier typing is back. It is not saved yet.',
 		startOver: 'Start again',
