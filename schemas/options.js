@@ -1,6 +1,7 @@
 /** The options of a pick list or of a question's choices. */
 import { z } from 'zod';
 
+import { codeFrom } from '../lib/codes.js';
 import { searchKey } from '../lib/text.js';
 import * as field from './fields.js';
 
@@ -51,3 +52,10 @@ export const optionsSchema = z
 			.refine((options) => options.some(({ hidden }) => !hidden), 'no_options')
 			.superRefine(reportRepeats),
 	);
+
+/** The code of each option: its own, or for a new one a code made from its English label. */
+export function optionCodes(options) {
+	const codes = options.map(({ code }) => code);
+	options.forEach(({ label }, index) => (codes[index] ??= codeFrom(label.en, codes, 'option')));
+	return codes;
+}

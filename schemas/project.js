@@ -19,13 +19,12 @@ export const projectSchema = z.object(
 	'invalid_value',
 );
 
-export const timeZoneSchema = z
+const timeZoneSchema = z
 	.string(field.orRequired('unknown_time_zone'))
 	.trim()
 	.refine(isTimeZone, 'unknown_time_zone');
 
-/** The settings to change. `lists` names only the pick lists that change. */
-export const settingsChangeSchema = z
+const settingsSchema = z
 	.strictObject(
 		{
 			timeZone: timeZoneSchema,
@@ -35,3 +34,6 @@ export const settingsChangeSchema = z
 		'unknown_setting',
 	)
 	.partial();
+
+/** A project's name and start, with only those settings and pick lists that are to change. */
+export const projectChangeSchema = projectSchema.extend({ settings: settingsSchema });

@@ -6,7 +6,10 @@ import { listRows } from '../../queries/rows.js';
 import { nextVersion } from '../versions.js';
 import { changeProject } from '../writer.js';
 
-export const byName = (a, b) => a.name.localeCompare(b.name);
+const { compare } = new Intl.Collator('en', { numeric: true });
+
+/** Orders rows by name, with Ward 2 before Ward 10. */
+export const byName = (a, b) => compare(a.name, b.name);
 
 /** The row with an id, or a 404. */
 export function rowWithId(rows, id) {

@@ -1,4 +1,4 @@
-import { codeFrom } from '../../../lib/codes.js';
+import { optionCodes } from '../../../schemas/options.js';
 import { invalid } from '../../errors.js';
 
 /**
@@ -6,10 +6,12 @@ import { invalid } from '../../errors.js';
  * because old records and offline phones still use it.
  */
 export function settleOptions(options, stored, field) {
-	const codes = options.map(({ code }) => code);
-	if (!stored.every(({ code }) => codes.includes(code))) throw invalid('option_removed', { field });
-	return options.map(({ label, hidden }, index) => {
-		codes[index] ??= codeFrom(label.en, codes, 'option');
-		return { code: codes[index], label, ...(hidden && { hidden }) };
-	});
+	const kept = new Set(options.map(({ code }) => code));
+	if (!stored.every(({ code }) => kept.has(code))) throw invalid('option_removed', { field });
+	const codes = optionCodes(options);
+	return options.map(({ label, hidden }, index) => ({
+		code: codes[index],
+		label,
+		...(hidden && { hidden }),
+	}));
 }

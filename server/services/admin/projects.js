@@ -1,5 +1,5 @@
 import { monthOfDate } from '../../../lib/dates.js';
-import { projectSchema, settingsChangeSchema } from '../../../schemas/project.js';
+import { projectChangeSchema, projectSchema } from '../../../schemas/project.js';
 import { clash, invalid, parseInput } from '../../errors.js';
 import { findProject, hasEntryBefore } from '../../queries/projects.js';
 import { listRows } from '../../queries/rows.js';
@@ -8,8 +8,6 @@ import { nextVersion } from '../versions.js';
 import { changeProject } from '../writer.js';
 import { parseNamedFields, rowWithId } from './collection.js';
 import { settleOptions } from './options.js';
-
-const changeSchema = projectSchema.extend({ settings: settingsChangeSchema });
 
 /** The caller's project as it is now. Any other id is a 404. */
 export const loadProject = async (db, caller, id) =>
@@ -43,7 +41,7 @@ function settleLists(stored, changed = {}) {
 export const changeSettings = (deps, caller, id, body) =>
 	changeProject(deps, caller, async ({ db, now, write }) => {
 		const project = await loadProject(db, caller, id);
-		const { settings: changed = {}, ...fields } = parseNamedFields(changeSchema, body);
+		const { settings: changed = {}, ...fields } = parseNamedFields(projectChangeSchema, body);
 		if (fields.activeFrom) await checkStart(db, project, fields.activeFrom);
 		if (changed.activeTemplateId) await checkActiveTemplate(db, project, changed.activeTemplateId);
 

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowSheet } from '@/components/admin/LoadedSheet';
+import { ChecklistField, ChoiceField, FormSheet, TextField } from '@/components/forms';
+import { useAdminRows } from '@/hooks/useAdmin';
+import { useAdminForm } from '@/hooks/useAdminForm';
+import { useFormat } from '@/hooks/useFormat';
+import { GROUPINGS, templateSchema } from '@/schemas/template';
+
+const BLANK = { name: '', nameHi: '', groupBy: 'month', indicatorCodes: [] };
+
+function TemplateSheet({ title, row: template = BLANK, choices: indicators }) {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const form = useAdminForm({
+		collection: 'templates',
+		id: template.id,
+		schema: templateSchema,
+		defaults: template,
+	});
+	const options = indicators
+		.filter(({ status }) => status === 'active')
+		.map(({ code, name, nameHi, question }) => ({
+			value: code,
+			label: format.label({ en: name, hi: nameHi }),
+			detail: question && format.label(question.label),
+		}));
+	return (
+		<FormSheet title={title} form={form}>
+			<TextField name="name" label={t('admin.nameInEnglish')} />
+			<TextField name="nameHi" label={t('admin.nameInHindi')} optional />
+			<ChoiceField
+				name="groupBy"
+				label={t('admin.templates.columns')}
+				options={GROUPINGS.map((value) => ({ value, label: t(`reports.groupings.${value}`) }))}
+			/>
+			<ChecklistField
+				name="indicatorCodes"
+				label={t('admin.indicators.title')}
+				hint={t('admin.templates.orderHint')}
+				options={options}
+			/>
+		</FormSheet>
+	);
+}
+
+export default function TemplateForm() {
+	return (
+		<RowSheet
+			collection="templates"
+			choicesQuery={useAdminRows('indicators')}
+			sheet={TemplateSheet}
+		/>
+	);
+}
