@@ -62,7 +62,6 @@ export default {
 		formula: 'Formula',
 		unit: 'Unit',
 		target: 'Target',
-		targetOf: 'Target {{target}}',
 		retireMessage:
 			'It leaves dashboards, reports and the household form. Answers already given stay.',
 	},

@@ -57,7 +57,6 @@ export default {
 		formula: 'फ़ॉर्मूला',
 		unit: 'इकाई',
 		target: 'लक्ष्य',
-		targetOf: 'लक्ष्य {{target}}',
 		retireMessage: 'यह डैशबोर्ड, रिपोर्ट और परिवार के फ़ॉर्म से हट जाएगा। पहले दिए जवाब बने रहेंगे।',
 	},
 	question: {

@@ -2,18 +2,18 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdminList } from '@/components/admin/AdminList';
-import { useFormat } from '@/hooks/useFormat';
+import { useFigures } from '@/hooks/useFigures';
 import { joinParts } from '@/lib/format';
 
 export default function IndicatorsScreen() {
 	const { t } = useTranslation();
-	const format = useFormat();
+	const figures = useFigures();
 	const describe = useCallback(
-		({ name, nameHi, level, target, question }) => ({
-			label: format.label({ en: name, hi: nameHi }),
+		({ name, nameHi, level, target, unit, question }) => ({
+			label: figures.name({ name, nameHi }),
 			detail: joinParts(
 				t(`reports.levels.${level}`),
-				target !== null && t('admin.indicators.targetOf', { target: format.number(target) }),
+				target !== null && t('reports.target', { target: figures.value(target, unit) }),
 			),
 			tag: question && {
 				tone: 'info',
@@ -21,7 +21,7 @@ export default function IndicatorsScreen() {
 				label: t('admin.question.title'),
 			},
 		}),
-		[t, format],
+		[t, figures],
 	);
 	return <AdminList collection="indicators" formPath="/admin/edit/indicator" describe={describe} />;
 }

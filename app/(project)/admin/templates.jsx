@@ -5,25 +5,25 @@ import { changeRow } from '@/api/admin';
 import { AdminList } from '@/components/admin/AdminList';
 import { Text, toast } from '@/components/ui';
 import { useAdminAction, useAdminProject } from '@/hooks/useAdmin';
-import { useFormat } from '@/hooks/useFormat';
+import { useFigures } from '@/hooks/useFigures';
 import { joinParts } from '@/lib/format';
 
 export default function TemplatesScreen() {
 	const { t } = useTranslation();
-	const format = useFormat();
+	const figures = useFigures();
 	const act = useAdminAction();
 	const project = useAdminProject().data;
 	const activeId = project?.settings.activeTemplateId;
 	const describe = useCallback(
 		({ id, name, nameHi, groupBy, indicatorCodes }) => ({
-			label: format.label({ en: name, hi: nameHi }),
+			label: figures.name({ name, nameHi }),
 			detail: joinParts(
 				t(`reports.groupings.${groupBy}`),
 				t('admin.templates.size', { count: indicatorCodes.length }),
 			),
 			tag: id === activeId && { tone: 'success', label: t('admin.templates.active') },
 		}),
-		[t, format, activeId],
+		[t, figures, activeId],
 	);
 
 	const activate = (activeTemplateId) => ({

@@ -4,6 +4,7 @@ import { RowSheet } from '@/components/admin/LoadedSheet';
 import { ChecklistField, ChoiceField, FormSheet, TextField } from '@/components/forms';
 import { useAdminRows } from '@/hooks/useAdmin';
 import { useAdminForm } from '@/hooks/useAdminForm';
+import { useFigures } from '@/hooks/useFigures';
 import { useFormat } from '@/hooks/useFormat';
 import { GROUPINGS, templateSchema } from '@/schemas/template';
 
@@ -11,6 +12,7 @@ const BLANK = { name: '', nameHi: '', groupBy: 'month', indicatorCodes: [] };
 
 function TemplateSheet({ title, row: template = BLANK, choices: indicators }) {
 	const { t } = useTranslation();
+	const figures = useFigures();
 	const format = useFormat();
 	const form = useAdminForm({
 		collection: 'templates',
@@ -22,7 +24,7 @@ function TemplateSheet({ title, row: template = BLANK, choices: indicators }) {
 		.filter(({ status }) => status === 'active')
 		.map(({ code, name, nameHi, question }) => ({
 			value: code,
-			label: format.label({ en: name, hi: nameHi }),
+			label: figures.name({ name, nameHi }),
 			detail: question && format.label(question.label),
 		}));
 	return (
