@@ -38,18 +38,23 @@ export function retry(tx, id) {
 	if (rejection) putChange(tx, change);
 }
 
+/** The draft that saving would turn into this change again, unless she typed nothing in it. */
+function draftOf({ id, entity, record, opened: start, base, accepted }) {
+	const values = { ...record, status: 'active' };
+	const opened = base && start ? { ...start, updatedAt: base, syncState: 'local' } : null;
+	const hasTyping = accepted || !opened || changedFields(entity, opened, values).length > 0;
+	return hasTyping ? { id, entity, values, opened } : null;
+}
+
 /** Takes a rejected change out of the queue and keeps what she typed as a draft. */
 export async function withdraw(tx, id) {
 	const change = tx.get(UNSENT, id);
 	if (!change?.rejection) return;
-	const { entity, record, base, accepted } = change;
-	const copy = await copyOf(tx, entity, record);
-	if (copy && !accepted) closeChange(tx, change, copy);
+	const copy = await copyOf(tx, change.entity, change.record);
+	if (copy && !change.accepted) closeChange(tx, change, copy);
 	else removeChange(tx, change);
 
-	const values = { ...record, status: 'active' };
-	const opened = base && change.opened ? { ...change.opened, updatedAt: base } : null;
-	const hasTyping = accepted || !opened || changedFields(entity, opened, values).length > 0;
 	// A draft that is already there was typed after this change, so it holds the newer words.
-	if (hasTyping && !(await readDraft(tx, id))) putDraft(tx, { id, entity, values, opened });
+	const draft = (await readDraft(tx, id)) ?? draftOf(change);
+	if (draft) putDraft(tx, draft);
 }

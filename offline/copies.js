@@ -21,20 +21,17 @@ async function findIn(db, buckets, ids) {
 	});
 }
 
-/** The copies that index items `{ id, bucket }` point to. */
-export async function copiesAt(db, places) {
+async function findByPlace(db, entity, ids) {
+	await db.load([placesBucket(entity)]);
+	const places = ids.flatMap((id) => db.get(placesBucket(entity), id) ?? []);
 	await db.load(places.map(({ bucket }) => bucket));
 	return places.map(({ id, bucket }) => db.get(bucket, id));
 }
 
 /** The copies that have these ids. For entries, a scope saves reading every month. */
-export async function findCopies(db, entity, ids, scope) {
-	if (!canChangeMonth(entity)) return findIn(db, bucketsOf(db, entity, scope), ids);
-	await db.load([placesBucket(entity)]);
-	return copiesAt(
-		db,
-		ids.flatMap((id) => db.get(placesBucket(entity), id) ?? []),
-	);
+export function findCopies(db, entity, ids, scope) {
+	if (canChangeMonth(entity)) return findByPlace(db, entity, ids);
+	return findIn(db, bucketsOf(db, entity, scope), ids);
 }
 
 /** The buckets to try before reading all that could hold a record. */

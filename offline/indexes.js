@@ -55,8 +55,7 @@ function updatePlace(tx, entity, { before, after }) {
 }
 
 function updateReturned(tx, entity, { before, after }) {
-	if (isReturned(after))
-		tx.put(RETURNED, { id: after.id, entity, bucket: bucketOf(entity, after) });
+	if (isReturned(after)) tx.put(RETURNED, { id: after.id, entity, copy: after });
 	else if (isReturned(before)) tx.remove(RETURNED, before.id);
 }
 

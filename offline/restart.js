@@ -56,7 +56,7 @@ export async function noteArrivals(tx, entity, swaps) {
 	firstSeen.forEach(({ after }) => tx.put(SEEN, { id: after.id }));
 }
 
-/** Drops copies that the server no longer gives this phone. A conflict with one is asked anew. */
+/** Drops copies that the server no longer gives. A change that one of them blocked goes again. */
 export async function dropCopies(tx, entity, copies) {
 	keepNames(tx, copies);
 	await swapCopies(
@@ -65,8 +65,8 @@ export async function dropCopies(tx, entity, copies) {
 		copies.map((before) => ({ before })),
 	);
 	for (const { id } of copies) {
-		const { server, ...change } = tx.get(UNSENT, id) ?? {};
-		if (server) putChange(tx, change);
+		const { server, rejection, ...change } = tx.get(UNSENT, id) ?? {};
+		if (server || rejection) putChange(tx, change);
 	}
 }
 

@@ -54,7 +54,7 @@ export async function saveRecord(tx, { entity, record, opened }, { locate }) {
 				id: record.id,
 				entity,
 				order: nextOrder(tx),
-				uploaded: copy?.photoPaths,
+				uploaded: opened?.syncState === 'synced' ? opened.photoPaths : undefined,
 				...firstEdit(edit, copy),
 			};
 	putChange(tx, locate ? { ...change, heldIn: tx.launchId } : change);

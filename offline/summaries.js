@@ -1,6 +1,5 @@
 /** What the manifest and the indexes tell of all activities, with unsent changes laid over it. */
 import { unique } from '../lib/collections.js';
-import { copiesAt } from './copies.js';
 import { previousMonth } from './indexes.js';
 import { latestBucket, monthOf, RETURNED, shelfOf, shelvesOf, UNSENT } from './layout.js';
 import { hiddenTest, isRetired } from './lists.js';
@@ -45,14 +44,17 @@ export async function latestMonths(db, toolCode) {
 /** The `{ entity, record }` pairs that a reviewer has sent back and she has not yet saved again. */
 export async function returnedRecords(db) {
 	await db.load([RETURNED]);
-	const places = db.all(RETURNED);
+	const hiddenTests = {};
 	const found = [];
-	for (const [index, copy] of (await copiesAt(db, places)).entries()) {
-		const { entity } = places[index];
-		const change = db.get(UNSENT, copy.id);
+	for (const { id, entity, copy } of db.all(RETURNED)) {
+		const { toolCode, villageId } = copy;
+		const change = db.get(UNSENT, id);
 		const record = change ? viewOf(db, change) : copy;
-		const isHidden = await hiddenTest(db, entity, { ...copy, villageIds: [copy.villageId] });
-		if (record.reviewState === 'returned' && !isHidden(record)) found.push({ entity, record });
+		const key = [entity, toolCode, villageId].join();
+		hiddenTests[key] ??= await hiddenTest(db, entity, { toolCode, villageIds: [villageId] });
+		if (record.reviewState === 'returned' && !hiddenTests[key](record)) {
+			found.push({ entity, record });
+		}
 	}
 	return found;
 }

@@ -304,6 +304,18 @@ describe('photos', () => {
 		assert.deepEqual(phone.waiting(), []);
 	});
 
+	test('a story withdrawn over one bad photo sends the others when its draft is saved', async () => {
+		const { phone, story, storedPhotos } = await newStory(2);
+		const bad = phone.photos.take(Buffer.from('no picture'));
+		await phone.edit('story', story, { photoPaths: [bad, ...story.photoPaths] });
+		await phone.sync();
+		await phone.store.withdraw(story.id);
+		const { entity, opened } = await phone.store.getDraft(story.id);
+		await phone.store.save([{ entity, record: story, opened }]);
+		await phone.sync();
+		assert.deepEqual(await storedPhotos(), new Set(story.photoPaths));
+	});
+
 	test("taking the server's copy of a story still sends the photos that it names", async () => {
 		const { phone, story, supervisor, onServer, storedPhotos } = await newStory(1);
 		phone.link.plan('uploadPhoto', FATES.requestLost);

@@ -28,16 +28,9 @@ export function createLink() {
 		callsOf: (method) => link.calls.filter((call) => call.method === method),
 		wrap(api) {
 			function call(method, ...args) {
-				const replies = [];
-				link.calls.push({ method, args, replies });
-				return (plans[method].shift() ?? FATES.delivered)(
-					async () => {
-						const reply = await api[method](...args);
-						replies.push(reply);
-						return reply;
-					},
-					...args,
-				);
+				link.calls.push({ method, args });
+				const fate = plans[method].shift() ?? FATES.delivered;
+				return fate(() => api[method](...args), ...args);
 			}
 			return {
 				push: (...args) => call('push', ...args),
