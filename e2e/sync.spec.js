@@ -57,7 +57,7 @@ test('two phones settle a conflict each way', async ({ openPhone, project }) => 
 	await press(page, 'Compare and choose');
 	await press(page, "Take the server's");
 	await press(page.getByRole('alertdialog'), "Take the server's");
-	await expect(shown(page, 'Nothing is waiting')).toBeVisible();
+	await expect(shown(page, 'Nothing to send')).toBeVisible();
 	expect(await womenCountsOnServer(project)).toEqual([11, 22]);
 
 	await page.goto(`/edit/meeting?id=${meetings[1].id}`);
@@ -79,7 +79,7 @@ test('forms work on an expired token, and the records go after the password', as
 	await press(page, 'Enter password');
 	await page.getByLabel('Password', { exact: true }).fill(worker.password);
 	await press(page, 'Sign in');
-	await expect(shown(page, 'Nothing is waiting')).toBeVisible();
+	await expect(shown(page, 'Nothing to send')).toBeVisible();
 	expect(await womenCountsOnServer(project)).toEqual([7]);
 });
 
@@ -100,7 +100,7 @@ test("a shared phone keeps each user's unsent work for her", async ({ openPhone,
 	await phone.unblockApi();
 	await phone.signIn(await project.addPerson());
 	await openSyncScreen(page);
-	await expect(shown(page, 'Nothing is waiting')).toBeVisible();
+	await expect(shown(page, 'Nothing to send')).toBeVisible();
 	expect(await womenCountsOnServer(project)).toEqual([]);
 
 	await signOut('You will need a signal');
@@ -132,7 +132,7 @@ test('a record rejected for a date from a fast clock says why and is mended', as
 	await press(page, 'Previous month');
 	await page.getByRole('button', { name: /^1 \w+ \d{4}$/ }).click();
 	await press(page, 'Save');
-	await expect(shown(page, 'Nothing is waiting')).toBeVisible();
+	await expect(shown(page, 'Nothing to send')).toBeVisible();
 	expect((await project.admin.pullAll()).records.meeting[0].date).toBe(`${thisMonth}-01`);
 });
 

@@ -14,7 +14,7 @@ function rowsByKey(entity, record, words) {
 
 /**
  * The fields in which the two sides of a conflict differ, in words: `{ key, label, mine, server,
- * isHers, isList }`. `isHers` says that she changed it. A list shows only who is not in both.
+ * isHers, isList }`. Those that she changed come first. A list shows only who is not in both.
  */
 export function conflictRows({ entity, record, server, opened }, words) {
 	const [mine, theirs, before] = [record, server, { toolCode: record.toolCode, ...opened }].map(
@@ -36,5 +36,6 @@ export function conflictRows({ entity, record, server, opened }, words) {
 
 	return [...new Map([...mine, ...theirs]).values()]
 		.filter(({ key }) => differs(key, mine, theirs))
-		.map(describe);
+		.map(describe)
+		.sort((a, b) => b.isHers - a.isHers);
 }

@@ -17,9 +17,9 @@ test('a conflict shows only what differs, and which of it she changed', () => {
 	const record = { ...group, memberIds: ['Sita', 'Gita', 'Mina'] };
 	const server = { ...group, name: 'Roshni', status: 'retired' };
 	assert.deepEqual(rowsOf({ entity: 'collective', opened: group, record, server }), [
+		['memberIds', '1 · Mina', '–', true],
 		['status', 'active', 'retired', false],
 		['name', group.name, 'Roshni', false],
-		['memberIds', '1 · Mina', '–', true],
 	]);
 });
 

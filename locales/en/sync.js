@@ -20,7 +20,7 @@ export default {
 		needsHer: 'Needs you',
 		waiting: 'Waiting to send',
 	},
-	emptyTitle: 'Nothing is waiting',
+	emptyTitle: 'Nothing to send',
 	emptyMessage: 'Everything that you saved has reached the server.',
 	withMembers_one: 'with {{count}} member',
 	withMembers_other: 'with {{count}} members',
@@ -42,7 +42,8 @@ export default {
 		mine: 'Mine',
 		server: "Server's",
 		notHers: "You did not change this, so the server's value stays.",
-		onlyDifferent: 'Names that are in both lists are not shown.',
+		onlyDifferent:
+			'Only the names that differ are shown. Keeping yours also keeps the names that the other person added.',
 		same: 'The values are now the same on both sides.',
 		approved:
 			'A supervisor must return this record before you can keep yours. The supervisor can see your figures.',
