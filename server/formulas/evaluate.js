@@ -1,3 +1,4 @@
+import { createParameters } from './expressions.js';
 import { createScan, WHOLE } from './scan.js';
 
 // With its defaults, PostgreSQL sorts on disk and reads a whole table for a few villages' rows.
@@ -33,28 +34,38 @@ function plan(tree, scanOf, { groupBy }) {
 		canGroup && readersBy((node) => scanOf(node.source, windowOf(node)).forGroups(node));
 	return () => ({
 		total: valueOf(tree, whole, WHOLE),
+		metActivity: [...whole].some(([{ source }, read]) => !source.since && read() !== null),
 		valueAt: (key) => (groups ? valueOf(tree, groups, key) : null),
 	});
 }
 
+async function runScans(db, scans, parameters) {
+	const sql = scans
+		.map((scan, index) => `SELECT ${index} AS scan, key::text, figures FROM (${scan.toSql()}) one`)
+		.join(' UNION ALL ');
+	await db.query(TUNING);
+	const { rows } = await db.query(sql, parameters.values());
+	for (const { scan, key, figures } of rows) scans[scan].results.set(key, figures);
+}
+
 /**
- * Works out checked formulas, with one query for each source and window that they read.
+ * Works out checked formulas, in one query with a scan for each source and window.
  *
- * @param {object} db a client inside a snapshot, so that the figures agree with each other
+ * @param {object} db a client inside a transaction
  * @param {object[]} trees from `checkFormula`
  * @param {object} scope `{ villageIds, months, groupBy }`
- * @returns for each formula, its `total` over the scope and `valueAt(key)` for a month, a
- *   village id or a collective type
+ * @returns for each formula, its `total` over the scope, `valueAt(key)` for a month, a village
+ *   id or a collective type, and whether it `metActivity` that is approved
  */
 export async function evaluateFormulas(db, trees, scope) {
+	const parameters = createParameters();
 	const scans = new Map();
 	function scanOf(source, window) {
 		const name = `${source.name} ${window}`;
-		if (!scans.has(name)) scans.set(name, createScan(source, window, scope));
+		if (!scans.has(name)) scans.set(name, createScan(source, window, scope, parameters.bind));
 		return scans.get(name);
 	}
 	const outcomes = trees.map((tree) => plan(tree, scanOf, scope));
-	await db.query(TUNING);
-	for (const scan of scans.values()) await scan.run(db);
+	if (scans.size > 0) await runScans(db, [...scans.values()], parameters);
 	return outcomes.map((outcome) => outcome());
 }

@@ -1,4 +1,4 @@
-import { aggregateSql, createParameters, createSlots } from './expressions.js';
+import { aggregateSql, createSlots } from './expressions.js';
 import { monthSql } from './fields.js';
 import { rowsSql } from './rows.js';
 
@@ -34,11 +34,11 @@ function monthEndsSql({ since, months, columns, figures, rows }) {
 }
 
 /**
- * One query over one source, shared by every aggregate that reads the same rows. Ask for
- * figures with `forGroups` and `forWhole`, `run` it, then call the readers that they returned.
+ * One pass over one source, shared by every aggregate that reads the same rows. `forGroups` and
+ * `forWhole` each add a figure and return its reader, which works once `results` holds the
+ * figures that `toSql()` selects, by key.
  */
-export function createScan(source, window, scope) {
-	const { bind, values } = createParameters();
+export function createScan(source, window, scope, bind) {
 	const fields = createSlots();
 	const figures = createSlots();
 	const results = new Map();
@@ -82,10 +82,5 @@ export function createScan(source, window, scope) {
 			: groupedSql({ ...parts, wantsWhole, key: wantsGroups ? KEYS[scope.groupBy](source) : null });
 	}
 
-	async function run(db) {
-		const { rows } = await db.query(toSql(), values());
-		for (const row of rows) results.set(row.key, row.figures);
-	}
-
-	return { forGroups, forWhole, run };
+	return { forGroups, forWhole, toSql, results };
 }

@@ -5,5 +5,6 @@ CREATE INDEX entries_approved ON entries (tool_code, village_id, month) INCLUDE 
 CREATE INDEX sessions_approved ON sessions (village_id, date)
 	WHERE review_state = 'approved' AND status = 'active';
 
--- Finds the few households whose members and entries are left out, without reading the rest.
+-- These find the few records whose members and entries are left out, without reading the rest.
 CREATE INDEX households_retired ON households (id) WHERE status = 'retired';
+CREATE INDEX collectives_retired ON collectives (id) WHERE status = 'retired';

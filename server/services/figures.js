@@ -8,6 +8,7 @@ import { rulesFor } from '../../schemas/rules.js';
 import { notFound, parseInput } from '../errors.js';
 import { ANY_ACTIVITY, checkFormula, evaluateFormulas } from '../formulas/index.js';
 import { listRows } from '../queries/rows.js';
+import { findVillages } from '../queries/villages.js';
 
 const orBlank = (schema) => optional({ schema: () => schema }).schema();
 const filtersSchema = z.object({ period: orBlank(periodSchema), village: orBlank(idSchema) });
@@ -19,10 +20,8 @@ const filtersSchema = z.object({ period: orBlank(periodSchema), village: orBlank
 export async function loadView(db, clock, { project, villageIds }, query) {
 	const filters = parseInput(filtersSchema, query);
 	if (filters.village && !villageIds.includes(filters.village)) throw notFound();
-	const chosen = new Set(filters.village ? [filters.village] : villageIds);
-
-	const allVillages = await listRows(db, 'village', project.id);
-	const villages = allVillages.filter(({ id }) => chosen.has(id));
+	const chosen = filters.village ? [filters.village] : villageIds;
+	const { villages, wholeProject } = await findVillages(db, project.id, chosen);
 	const indicators = await listRows(db, 'indicator', project.id);
 	const { today, questions } = rulesFor({ project, indicators, now: clock.now() });
 	const period = filters.period ?? namedPeriod(DEFAULT_PERIOD, monthOfDate(today));
@@ -33,11 +32,24 @@ export async function loadView(db, clock, { project, villageIds }, query) {
 		period: writePeriod(period),
 		months: monthsBetween(period.first, period.last),
 		villages,
-		wholeProject: villages.length === allVillages.length,
+		wholeProject,
 		indicators: indicators
 			.filter(({ status }) => status === 'active')
 			.sort((a, b) => a.position - b.position),
 	};
+}
+
+async function overMonths(evaluate, formulas, months) {
+	const [activity, ...outcomes] = await evaluate([ANY_ACTIVITY, ...formulas]);
+	const activeMonths = months.filter((month) => activity.valueAt(month) !== null);
+	return { outcomes, hasData: activity.metActivity, activeMonths };
+}
+
+/** The tools that the formulas leave out are read only if the formulas met no activity. */
+async function overPeriod(evaluate, formulas) {
+	const anyMet = (outcomes) => outcomes.some(({ metActivity }) => metActivity);
+	const outcomes = await evaluate(formulas);
+	return { outcomes, hasData: anyMet(outcomes) || anyMet(await evaluate([ANY_ACTIVITY])) };
 }
 
 const progressOf = (value, target) => (value !== null && target ? (100 * value) / target : null);
@@ -45,24 +57,26 @@ const progressOf = (value, target) => (value !== null && target ? (100 * value) 
 /**
  * The figures behind every dashboard, report and export. `heading` says what they cover, and
  * each result has the indicator's `facts`, its `total` and `valueAt(key)` of a group.
+ * By month, `activeMonths` are those with approved activity.
  */
 export async function measure(db, view, groupBy) {
 	const { indicators, questions, villages, months, period, wholeProject } = view;
-	const [activity, ...outcomes] = await evaluateFormulas(
-		db,
-		[ANY_ACTIVITY, ...indicators.map(({ formula }) => formula)].map((formula) =>
-			checkFormula(formula, questions),
-		),
-		{ villageIds: villages.map(({ id }) => id), months, groupBy },
+	const scope = { villageIds: villages.map(({ id }) => id), months, groupBy };
+	const evaluate = (formulas) =>
+		evaluateFormulas(
+			db,
+			formulas.map((formula) => checkFormula(formula, questions)),
+			scope,
+		);
+	const { outcomes, hasData, activeMonths } = await (groupBy === 'month' ? overMonths : overPeriod)(
+		evaluate,
+		indicators.map(({ formula }) => formula),
+		months,
 	);
 	const results = outcomes.map((outcome, index) => {
 		const { code, name, nameHi, level, unit, target } = indicators[index];
 		const progress = progressOf(outcome.total, target);
 		return { ...outcome, facts: { code, name, nameHi, level, unit, target, progress } };
 	});
-	return {
-		heading: { period, wholeProject, hasData: activity.total !== null },
-		hasActivity: (key) => activity.valueAt(key) !== null,
-		results,
-	};
+	return { heading: { period, wholeProject, hasData }, activeMonths, results };
 }

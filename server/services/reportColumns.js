@@ -23,8 +23,8 @@ const hasValue = (results, key) => results.some(({ valueAt }) => valueAt(key) !=
 
 /** For each grouping, a report's `{ key, label }` columns from its view and its figures. */
 export const COLUMNS = {
-	month: ({ months }, { hasActivity }) =>
-		months.filter(hasActivity).map((month) => ({ key: month, label: monthLabel(month) })),
+	month: (_view, { activeMonths }) =>
+		activeMonths.map((month) => ({ key: month, label: monthLabel(month) })),
 	village: ({ villages }, { results }) =>
 		labelVillages(villages)
 			.filter(({ key, status }) => status === 'active' || hasValue(results, key))

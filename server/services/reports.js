@@ -29,7 +29,9 @@ async function tabulate(db, view, groupBy) {
 		groupBy,
 		columns,
 		monthsLeftOut:
-			groupBy === 'month' ? view.months.filter((month) => !figures.hasActivity(month)) : [],
+			groupBy === 'month'
+				? view.months.filter((month) => !figures.activeMonths.includes(month))
+				: [],
 		rows: figures.results.map(({ facts, total, valueAt }) => ({
 			...facts,
 			values: columns.map(({ key }) => valueAt(key)),
