@@ -1,11 +1,6 @@
-import { addressOf, readReply } from './client.js';
+import { addressOf } from './client.js';
+import { asRequest } from './transfers.js';
 
 /** Fetches a file through the device's `files` and offers it to other apps under `name`. */
-export async function shareDownload(client, files, { path, params, name }) {
-	try {
-		await files.downloadAndShare({ ...addressOf(client, path, params), name });
-	} catch (error) {
-		if (error.code === 'refused') readReply(client, error);
-		throw error;
-	}
-}
+export const shareDownload = (client, files, { path, params, name }) =>
+	asRequest(client, files.downloadAndShare({ ...addressOf(client, path, params), name }));
