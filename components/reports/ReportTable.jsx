@@ -5,7 +5,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { Stepper } from '@/components/ui/Stepper';
 import { useFigures } from '@/hooks/useFigures';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -21,26 +22,17 @@ function useColumnLabels({ columns, groupBy }, { start, end }) {
 
 function Pager({ count, view: { page, pages, start, end, turnTo } }) {
 	const { t } = useTranslation();
+	const arrowTo = (other, label) => ({
+		label,
+		disabled: other < 0 || other >= pages,
+		onPress: () => turnTo(other),
+	});
 	return (
-		<View className="flex-row items-center">
-			<IconButton
-				icon="chevron-left"
-				color="tint"
-				label={t('reports.earlierColumns')}
-				disabled={page === 0}
-				onPress={() => turnTo(page - 1)}
-			/>
-			<Text aria-live="polite" className="flex-1 text-center">
-				{t('reports.columns', { count: end - start, first: start + 1, last: end, total: count })}
-			</Text>
-			<IconButton
-				icon="chevron-right"
-				color="tint"
-				label={t('reports.laterColumns')}
-				disabled={page === pages - 1}
-				onPress={() => turnTo(page + 1)}
-			/>
-		</View>
+		<Stepper
+			text={t('reports.columns', { count: end - start, first: start + 1, last: end, total: count })}
+			previous={arrowTo(page - 1, t('reports.earlierColumns'))}
+			next={arrowTo(page + 1, t('reports.laterColumns'))}
+		/>
 	);
 }
 

@@ -62,17 +62,11 @@ const progressOf = (value, target) => (value !== null && target ? (100 * value) 
 export async function measure(db, view, groupBy) {
 	const { indicators, questions, villages, months, period, wholeProject } = view;
 	const scope = { villageIds: villages.map(({ id }) => id), months, groupBy };
-	const evaluate = (formulas) =>
-		evaluateFormulas(
-			db,
-			formulas.map((formula) => checkFormula(formula, questions)),
-			scope,
-		);
-	const { outcomes, hasData, activeMonths } = await (groupBy === 'month' ? overMonths : overPeriod)(
-		evaluate,
-		indicators.map(({ formula }) => formula),
-		months,
-	);
+	const check = (formula) => checkFormula(formula, questions);
+	const evaluate = (formulas) => evaluateFormulas(db, formulas.map(check), scope);
+	const over = groupBy === 'month' ? overMonths : overPeriod;
+	const asked = indicators.map(({ formula }) => formula);
+	const { outcomes, hasData, activeMonths } = await over(evaluate, asked, months);
 	const results = outcomes.map((outcome, index) => {
 		const { code, name, nameHi, level, unit, target } = indicators[index];
 		const progress = progressOf(outcome.total, target);
