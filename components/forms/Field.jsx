@@ -22,17 +22,18 @@ function FieldError({ error }) {
 }
 
 /**
- * The frame of every field: its label, a `hint`, the control, its error, and anything `below`.
- * `children({ value, onChange, onBlur, invalid })` draws the control. `optional` is said in the
- * label, unless it is `'unsaid'`.
+ * The frame of every field: its label, a `hint`, the control with anything `beside` it, its error,
+ * and anything `below`. `children({ value, onChange, onBlur, invalid })` draws the control.
+ * `optional` is said in the label, unless it is `'unsaid'`.
  */
-export function Field({ name, label, optional, hint, below, className, children }) {
+export function Field({ name, label, optional, hint, beside, below, className, children }) {
 	const { t } = useTranslation();
 	const { places } = useFormParts();
 	const { field, fieldState } = useController({ name });
 	const { value, onChange, onBlur } = field;
 	const error = fieldState.error?.message ? fieldState.error : null;
 	const notePlace = useCallback((view) => places.setFrame(name, view), [places, name]);
+	const control = children({ value, onChange, onBlur, invalid: error !== null });
 	return (
 		<View ref={notePlace} collapsable={false} className={classes('gap-1.5', className)}>
 			{Boolean(label) && (
@@ -46,7 +47,14 @@ export function Field({ name, label, optional, hint, below, className, children 
 					{hint}
 				</Text>
 			)}
-			{children({ value, onChange, onBlur, invalid: error !== null })}
+			{beside ? (
+				<View className="flex-row gap-2">
+					<View className="flex-1">{control}</View>
+					{beside}
+				</View>
+			) : (
+				control
+			)}
 			{error && <FieldError error={error} />}
 			{below}
 		</View>

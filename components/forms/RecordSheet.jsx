@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { useGoBack } from '@/hooks/useGoBack';
 
-function Locked({ entity, record }) {
+function Locked({ entity, record, shown }) {
 	const { t } = useTranslation();
 	const reason = record.status === 'retired' ? 'retired' : record.reviewState;
 	return (
@@ -24,7 +24,7 @@ function Locked({ entity, record }) {
 				title={t(`common.state.${reason}`)}
 				message={t(`forms.locked.${reason}`)}
 			/>
-			<RecordFields entity={entity} record={record} />
+			<RecordFields entity={entity} record={record} only={shown} />
 		</>
 	);
 }
@@ -43,9 +43,9 @@ function Editable({ form, children }) {
 /**
  * A sheet for a form from `useRecordForm`. Its children are the fields, drawn once the record is
  * read. It adds the notices about drafts, returns and rejections, and shows a record that may
- * not be changed as plain values.
+ * not be changed as plain values: all, or the fields named in `shown`. `header` is always there.
  */
-export function RecordSheet({ form, saveLabel, next, children, ...sheet }) {
+export function RecordSheet({ form, saveLabel, next, header, shown, children, ...sheet }) {
 	const { t } = useTranslation();
 	const goBack = useGoBack();
 	const { entity, opening } = form;
@@ -53,10 +53,11 @@ export function RecordSheet({ form, saveLabel, next, children, ...sheet }) {
 		<Sheet title={t(`records.entity.${entity}`)} {...sheet}>
 			<ScrollingForm key={opening.data?.values.id} form={form}>
 				<WrongDateBanner />
+				{header}
 				<QueryState query={opening}>
 					{({ readOnly, opened }) =>
 						readOnly ? (
-							<Locked entity={entity} record={opened} />
+							<Locked entity={entity} record={opened} shown={shown} />
 						) : (
 							<Editable form={form}>{children}</Editable>
 						)

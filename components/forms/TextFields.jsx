@@ -8,11 +8,11 @@ import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 
 /** One typed line. It takes a `Field`'s props, and passes any other to the input. */
-export function TextField({ name, label, optional, hint, below, className, ...input }) {
+export function TextField({ name, label, optional, hint, beside, below, className, ...input }) {
 	const { places } = useFormParts();
 	const noteInput = useCallback((node) => places.setInput(name, node), [places, name]);
 	return (
-		<Field {...{ name, label, optional, hint, below, className }}>
+		<Field {...{ name, label, optional, hint, beside, below, className }}>
 			{({ value, onChange, onBlur, invalid }) => (
 				<Input
 					ref={noteInput}
