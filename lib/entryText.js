@@ -18,3 +18,14 @@ export function entrySummary({ toolCode, values }, words) {
 		.map(([code, field]) => [code, fieldText(values[code], field, words)]);
 	return SUMMARIES[toolCode](Object.fromEntries(texts), words);
 }
+
+const DETAILS = {
+	collective_progress: ({ subject }, { format }) => format.choice('collectiveType', subject.type),
+	technician: ({ household }, { t }) =>
+		household && t('forms.householdOf', { name: household.headName }),
+	program_household: ({ subject }) => joinParts(subject.hamlet, subject.phone),
+};
+
+/** What tells a subject from its namesakes. A member comes with her `household`. */
+export const subjectDetail = (toolCode, about, words) =>
+	joinParts(words.nameOf(about.subject.villageId), DETAILS[toolCode](about, words));

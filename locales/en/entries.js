@@ -1,6 +1,6 @@
 export default {
 	state: { due: 'Due', done: 'Done', notDue: 'Not due' },
-	due: '{{count}} due',
+	due: '{{due}} due',
 	progress: {
 		collective_progress_one: '{{done}} of {{total}} group',
 		collective_progress_other: '{{done}} of {{total}} groups',
@@ -43,6 +43,7 @@ export default {
 		},
 	},
 	noQuestions: 'There are no household questions yet. Ask your administrator to add some.',
+	retiredSubject: '{{name}} is retired',
 	lastMonth: 'Last month',
 	reuse: '{{when}}: {{value}}. Use for {{field}}',
 	jump: {

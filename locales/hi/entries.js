@@ -1,6 +1,6 @@
 export default {
 	state: { due: 'बाकी', done: 'हो गया', notDue: 'ज़रूरी नहीं' },
-	due: '{{count}} बाकी',
+	due: '{{due}} बाकी',
 	progress: {
 		collective_progress_one: '{{total}} में से {{done}} समूह',
 		collective_progress_other: '{{total}} में से {{done}} समूह',
@@ -43,6 +43,7 @@ export default {
 		},
 	},
 	noQuestions: 'परिवारों के लिए अभी कोई सवाल नहीं है। एडमिन से सवाल जोड़ने को कहें।',
+	retiredSubject: '{{name}} को हटाया जा चुका है',
 	lastMonth: 'पिछले महीने',
 	reuse: '{{when}}: {{value}}। {{field}} में यही भरें',
 	jump: {
