@@ -1,8 +1,78 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { FirstStep } from '@/components/home/FirstStep';
+import { MonthlyRound } from '@/components/home/MonthlyRound';
+import { Returned } from '@/components/home/Returned';
+import { ENTITY_ICONS } from '@/components/records';
+import { SyncSummary } from '@/components/sync/SyncSummary';
+import { Group, Screen, SectionHeading } from '@/components/ui';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { useDrafts } from '@/hooks/useRecords';
+import { useSetup } from '@/hooks/useSetup';
+import { joinParts } from '@/lib/format';
+
+const OTHER_TOOLS = {
+	attendance: ENTITY_ICONS.session,
+	enterprise_school: ENTITY_ICONS.cohort,
+	meeting: ENTITY_ICONS.meeting,
+	event: ENTITY_ICONS.event,
+	story: ENTITY_ICONS.story,
+};
+
+function Drafts() {
+	const { t } = useTranslation();
+	const count = useDrafts().data?.length;
+	if (!count) return null;
+	return (
+		<Group>
+			<LinkRow
+				href="/drafts"
+				icon="file-edit-outline"
+				tone="neutral"
+				title={t('home.drafts', { count })}
+			/>
+		</Group>
+	);
+}
+
+function FieldWork() {
+	const { t } = useTranslation();
+	return (
+		<>
+			<MonthlyRound />
+			<SectionHeading title={t('home.tools')} />
+			<Group>
+				{Object.entries(OTHER_TOOLS).map(([tool, icon]) => (
+					<LinkRow
+						key={tool}
+						href={`/tool/${tool}`}
+						icon={icon}
+						title={t(`records.tool.${tool}`)}
+					/>
+				))}
+			</Group>
+		</>
+	);
+}
 
 export default function HomeScreen() {
 	const { t } = useTranslation();
-	return <Screen title={t('common.tabs.index')} />;
+	const { user, project, villages } = useSetup();
+	return (
+		<Screen title={t('common.appName')} subtitle={joinParts(user.name, project.name)}>
+			<Returned />
+			<FirstStep />
+			<SyncSummary />
+			<Drafts />
+			{villages.length > 0 && <FieldWork />}
+			<SectionHeading title={t('home.project')} />
+			<Group>
+				<LinkRow href="/dashboards" icon="chart-line" title={t('reports.dashboards')} />
+				<LinkRow href="/reports" icon="table-large" title={t('reports.reports')} />
+				{user.role === 'admin' && (
+					<LinkRow href="/admin" icon="cog-outline" title={t('home.admin')} />
+				)}
+			</Group>
+		</Screen>
+	);
 }
