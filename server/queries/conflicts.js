@@ -8,13 +8,13 @@ export const insertConflictCopies = (db, { projectId, userId, now }, copies) =>
 		[projectId, userId, new Date(now), JSON.stringify(copies)],
 	);
 
-/** The copies of a record that met a conflict, oldest first. */
-export async function listConflictCopies(db, recordId) {
+/** The copies of some records that met a conflict, oldest first. */
+export async function listConflictCopies(db, recordIds) {
 	const { rows } = await db.query(
 		`SELECT user_id AS "userId", users.name AS "userName", at, record
 		FROM conflict_copies JOIN users ON users.id = user_id
-		WHERE record_id = $1 ORDER BY at`,
-		[recordId],
+		WHERE record_id = ANY ($1) ORDER BY at`,
+		[recordIds],
 	);
 	return rows;
 }

@@ -14,8 +14,14 @@ export async function findPhoto(db, storyId, name) {
 	return rows[0];
 }
 
-/** Whether every photo that a story lists has been uploaded. */
-export async function hasAllPhotos(db, { id, photoPaths }) {
-	const sql = 'SELECT count(*) FROM story_photos WHERE story_id = $1 AND name = ANY ($2)';
-	return (await db.query(sql, [id, photoPaths])).rows[0].count === photoPaths.length;
+/** A Map from the id of each story among these to the photos that it lists and still lacks, if any. */
+export async function findMissingPhotos(db, ids) {
+	const { rows } = await db.query(
+		`SELECT id, array_agg(listed) AS names FROM stories, unnest(photo_paths) listed
+		WHERE id = ANY ($1)
+			AND NOT EXISTS (SELECT FROM story_photos WHERE story_id = id AND name = listed)
+		GROUP BY id`,
+		[ids],
+	);
+	return new Map(rows.map(({ id, names }) => [id, names]));
 }

@@ -41,6 +41,10 @@ const aMeetingAfter =
 		return { id, body: { updatedAt, comment: 'Please count again.' } };
 	};
 
+async function someMeetings({ admin, villages }) {
+	return { body: { records: [await admin.save('meeting', aMeeting(villages[0].id))] } };
+}
+
 async function aStoryPhoto({ admin, villages }) {
 	const household = await admin.save('household', aHousehold(villages[0].id));
 	const { id } = await admin.save('story', aStory(household, { photoPaths: [PHOTO] }));
@@ -85,6 +89,10 @@ export const ROUTE_TABLE = {
 	'POST /stories/:id/photos': [SIGNED_IN, aStoryPhoto],
 	'GET /stories/:id/photos/:name': [SIGNED_IN, aStoryPhoto],
 
+	'GET /review': [REVIEWERS],
+	'GET /review/:id': [REVIEWERS, aMeetingAfter()],
+	'POST /review/approve': [REVIEWERS, someMeetings],
+	'GET /retired': [REVIEWERS],
 	'GET /records/:id/history': [SIGNED_IN, aMeetingAfter()],
 	'POST /records/:id/approve': [REVIEWERS, aMeetingAfter()],
 	'POST /records/:id/return': [REVIEWERS, aMeetingAfter()],
