@@ -4,7 +4,8 @@ import { keepNames } from './changes.js';
 import { SETUP_KINDS, setupBucket } from './layout.js';
 import { stateOf, updateState } from './state.js';
 
-const byName = (a, b) => a.name.localeCompare(b.name);
+const collator = new Intl.Collator('en-IN');
+const byName = (a, b) => collator.compare(a.name, b.name);
 
 /** What was last pulled. Until the first pull, the user and project come from `session`. */
 export function readSetup(db, session) {
