@@ -58,9 +58,8 @@ export const ACTIONS = {
 			collective,
 			oneOf(['2025-04', '2025-05', '2025-07'], pick),
 		);
-		const held = await phone.read('entry', record);
-		const opened = held?.status === 'active' ? held : null;
-		await world.ledger.save(phone, { entity: 'entry', record: opened ?? record, opened });
+		const opened = await phone.read('entry', record);
+		await world.ledger.save(phone, { entity: 'entry', record, opened });
 	},
 
 	redate: (world, phone, { pick }) =>
