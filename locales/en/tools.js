@@ -1,1 +1,46 @@
-export default {};
+export default {
+	women_one: '{{count}} woman',
+	women_other: '{{count}} women',
+	men_one: '{{count}} man',
+	men_other: '{{count}} men',
+	present: '{{count}} present',
+	photos_one: '{{count}} photo',
+	photos_other: '{{count}} photos',
+	session: {
+		add: 'New session',
+		emptyTitle: 'No sessions yet',
+		emptyMessage: 'Add the first session, and tick who came.',
+		allPresent: 'All present',
+		noGroups: 'This village has no collective or cohort yet.',
+	},
+	cohort: {
+		add: 'New cohort',
+		edit: 'Edit cohort',
+		hint: 'Women who learn together, such as "Tailoring batch 1"',
+	},
+	meeting: {
+		add: 'New meeting',
+		emptyTitle: 'No meetings yet',
+		emptyMessage: 'Add the first meeting of men and women.',
+	},
+	event: {
+		add: 'New event',
+		emptyTitle: 'No events yet',
+		emptyMessage: 'Add the first event, such as a training or a fair.',
+	},
+	story: {
+		add: 'New story',
+		emptyTitle: 'No case stories yet',
+		emptyMessage: 'Write the first story of a change that you have seen.',
+		nobody: 'There is none in this village yet.',
+		consentHint: 'Those in the story and its photos have agreed that it may be shared.',
+		photoHint: 'Up to {{count}} photos',
+		camera: 'Camera',
+		gallery: 'Gallery',
+		photo: 'Photo {{number}}',
+		remove: 'Remove photo {{number}}',
+		notArrived: 'This photo has not reached the server yet.',
+		stillAdding: 'Wait for the photo to appear, then save.',
+		notRecovered: 'The photo could not be added. Your story is in Drafts.',
+	},
+};

@@ -1,1 +1,46 @@
-export default {};
+export default {
+	women_one: '{{count}} महिला',
+	women_other: '{{count}} महिलाएँ',
+	men_one: '{{count}} पुरुष',
+	men_other: '{{count}} पुरुष',
+	present: '{{count}} हाज़िर',
+	photos_one: '{{count}} फ़ोटो',
+	photos_other: '{{count}} फ़ोटो',
+	session: {
+		add: 'नया सत्र',
+		emptyTitle: 'अभी कोई सत्र नहीं है',
+		emptyMessage: 'पहला सत्र जोड़ें और हाज़िरी लगाएँ।',
+		allPresent: 'सब हाज़िर',
+		noGroups: 'इस गाँव में अभी कोई समूह या बैच नहीं है।',
+	},
+	cohort: {
+		add: 'नया बैच',
+		edit: 'बैच में बदलाव',
+		hint: 'साथ सीखने वाली महिलाएँ, जैसे "सिलाई बैच 1"',
+	},
+	meeting: {
+		add: 'नई बैठक',
+		emptyTitle: 'अभी कोई बैठक नहीं है',
+		emptyMessage: 'महिलाओं और पुरुषों की पहली बैठक जोड़ें।',
+	},
+	event: {
+		add: 'नया कार्यक्रम',
+		emptyTitle: 'अभी कोई कार्यक्रम नहीं है',
+		emptyMessage: 'पहला कार्यक्रम जोड़ें, जैसे प्रशिक्षण या मेला।',
+	},
+	story: {
+		add: 'नई कहानी',
+		emptyTitle: 'अभी कोई कहानी नहीं है',
+		emptyMessage: 'आपने जो बदलाव देखा है, उसकी पहली कहानी लिखें।',
+		nobody: 'इस गाँव में अभी कोई नहीं है।',
+		consentHint: 'कहानी और फ़ोटो में जो लोग हैं, वे इसे दूसरों को दिखाने के लिए राज़ी हैं।',
+		photoHint: 'ज़्यादा से ज़्यादा {{count}} फ़ोटो',
+		camera: 'कैमरा',
+		gallery: 'गैलरी',
+		photo: 'फ़ोटो {{number}}',
+		remove: 'फ़ोटो {{number}} हटाएँ',
+		notArrived: 'यह फ़ोटो अभी सर्वर तक नहीं पहुँची है।',
+		stillAdding: 'फ़ोटो दिखने दें, फिर सेव करें।',
+		notRecovered: 'फ़ोटो नहीं जुड़ पाई। आपकी कहानी अधूरे फ़ॉर्म में रखी है।',
+	},
+};
