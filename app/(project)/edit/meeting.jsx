@@ -4,8 +4,8 @@ import { RecordField, RecordSheet, VillageField } from '@/components/forms';
 import { useRecordForm } from '@/hooks/useRecordForm';
 
 export default function MeetingForm() {
-	const { id } = useLocalSearchParams();
-	const form = useRecordForm({ entity: 'meeting', id });
+	const { id, villageId } = useLocalSearchParams();
+	const form = useRecordForm({ entity: 'meeting', id, defaults: { villageId } });
 	return (
 		<RecordSheet form={form}>
 			<VillageField />

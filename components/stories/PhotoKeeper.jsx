@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { toast } from '@/components/ui';
+import { useDevice } from '@/context/DeviceProvider';
+import { i18n } from '@/context/i18n';
+import { useWorkspace } from '@/context/WorkspaceProvider';
+import { keepPhotosTidy, recoverPhoto } from '@/lib/photoFiles';
+import { editHref } from '@/lib/routes';
+
+/** Reopens a story that Android closed behind the camera, and deletes photos that no story kept. */
+export function PhotoKeeper() {
+	const { store } = useWorkspace();
+	const { storage, photos } = useDevice();
+	useEffect(() => {
+		const phone = { store, storage, photos };
+		recoverPhoto(phone).then(
+			(id) => id && router.navigate(editHref('story', { id })),
+			() => toast(i18n.t('tools.story.notRecovered'), 'danger'),
+		);
+		return keepPhotosTidy(phone);
+	}, [store, storage, photos]);
+	return null;
+}
