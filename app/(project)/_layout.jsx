@@ -1,5 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 
+import { PhotoKeeper } from '@/components/stories/PhotoKeeper';
 import { ScreenFailure } from '@/components/session/ScreenFailure';
 import { useSession } from '@/context/SessionProvider';
 import { WorkspaceProvider } from '@/context/WorkspaceProvider';
@@ -19,6 +20,7 @@ export default function ProjectLayout() {
 	return (
 		<WorkspaceProvider key={workspace.store.setup().user.id} workspace={workspace}>
 			<Stack screenOptions={optionsOf} unstable_screenErrorBoundary={ScreenFailure} />
+			<PhotoKeeper />
 		</WorkspaceProvider>
 	);
 }
