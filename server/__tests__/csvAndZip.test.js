@@ -4,7 +4,7 @@ import { PassThrough } from 'node:stream';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { streamCsv, toCsv } from '../export/csv.js';
+import { toCsv } from '../export/csv.js';
 import { writeZip } from '../export/zip.js';
 import { csvRows, unzip, zipToBuffer } from './support/zips.js';
 
@@ -28,16 +28,16 @@ test('text never runs as a formula, and a negative number stays a number', () =>
 	assert.equal(roundTrip(-12.5), '-12.5');
 });
 
-test('a zip holds texts, bytes and streamed rows', async () => {
+test('a zip holds texts, bytes and streams', async () => {
 	const photo = randomBytes(100);
 	const bytes = await zipToBuffer([
 		{ name: 'a.csv', content: toCsv([['नाम']]) },
-		{ name: 'b.csv', content: streamCsv(['n'], [[[1], [2]], [[3]]]) },
+		{ name: 'b.csv', content: ['one', 'two'].values() },
 		{ name: 'photos/c.jpg', content: photo, compress: false },
 	]);
 	assert.deepEqual(await unzip(bytes), {
 		'a.csv': Buffer.from('\ufeffनाम\r\n'),
-		'b.csv': Buffer.from('\ufeffn\r\n1\r\n2\r\n3\r\n'),
+		'b.csv': Buffer.from('onetwo'),
 		'photos/c.jpg': photo,
 	});
 });

@@ -6,6 +6,8 @@ import { after, before, describe, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import * as make from '../../dev/records.js';
+import { inSnapshot } from '../database.js';
+import { copyCsv } from '../export/csv.js';
 import { exportProject } from '../export/exportProject.js';
 import { insertPhoto } from '../queries/photos.js';
 import { startTestServer } from './support/testServer.js';
@@ -96,7 +98,13 @@ describe('the export of a project with every kind of record', () => {
 
 	test('keeps the retired entry of a month that was entered again', () => {
 		assert.deepEqual(
-			cells('entries_collective_progress', 'month', 'values.savingsTotal', 'status', 'replaced'),
+			cells(
+				'entries_collective_progress',
+				'month',
+				'values.savingsTotal',
+				'status',
+				'replaced',
+			).sort(),
 			[
 				['2025-05', '100', 'retired', 'true'],
 				['2025-05', '200.5', 'active', 'false'],
@@ -136,6 +144,30 @@ describe('the export of a project with every kind of record', () => {
 	});
 });
 
+test('no cell of any file starts a formula, whatever was typed', async () => {
+	const { admin, villages, addPerson } = await server.newProject({ villageNames: ['=Village'] });
+	const worker = await addPerson({ name: '@Worker' });
+	const { household, collective, members, changes } = make.aGroup(villages[0].id, {
+		name: '+Group',
+	});
+	Object.assign(household, { headName: '-Head', hamlet: '＝Hamlet' });
+	members[0].name = '=Member';
+	await worker.push(changes);
+	await worker.save('story', make.aStory(household, { title: '=Title', body: '=Body' }));
+	await worker.save('session', make.aSession(collective, { topic: '=Topic' }));
+	const entry = await worker.save('entry', make.anEntry('technician', members[0], '2025-05'));
+	await admin.review('return', entry, '=Comment');
+
+	const cells = Object.values(await download(admin))
+		.flatMap(csvRows)
+		.flatMap(Object.values);
+	assert.deepEqual(
+		cells.filter((cell) => /^[=+\-@＝]/.test(cell)),
+		[],
+	);
+	assert.ok(cells.includes("'=Comment"));
+});
+
 test('a record saved during an export is in none of its files', async () => {
 	const { project, worker, villages } = await server.newProject();
 	async function* savingMeanwhile(files) {
@@ -150,6 +182,19 @@ test('a record saved during an export is in none of its files', async () => {
 	assert.equal((await worker.pullAll()).records.member.length, 5);
 	assert.doesNotMatch(Object.values(files).join(), /Sita Devi/);
 });
+
+test(
+	'a connection is usable again after a file is left half read',
+	{ timeout: 60_000 },
+	async () => {
+		const answer = await inSnapshot(server.pool, async (db) => {
+			const pieces = copyCsv(db, ['n'], 'SELECT generate_series(1, 300000)');
+			await Promise.all([pieces.next(), pieces.next(), pieces.return()]);
+			return (await db.query('SELECT 1 AS one')).rows;
+		});
+		assert.deepEqual(answer, [{ one: 1 }]);
+	},
+);
 
 test(
 	'stalled exports leave the pool to phones, and free it when their readers go',

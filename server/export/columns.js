@@ -6,26 +6,29 @@ import pg from 'pg';
 
 import { REGISTER_NAMES } from '../../schemas/entities.js';
 import { acrossTables } from '../tables.js';
+import { asInertText } from './csv.js';
 
-const ANSWER_TYPES = { count: 'numeric', money: 'numeric', decimal: 'numeric' };
+const NEVER_TEXT = ['count', 'money', 'decimal', 'flag'];
 
-export const plain = (field) => ({ header: field, sql: `source."${field}"` });
+/** A field that cannot hold what a user typed: an id, number, date, flag, state or JSON object. */
+export const plain = (field) => ({ header: field, sql: `source."${field}"::text` });
 
-export const asJson = (field) => ({ header: field, sql: `source."${field}"::text` });
+export const text = (field) => ({ header: field, sql: asInertText(`source."${field}"`) });
 
 export const asList = (field) => ({
 	header: field,
-	sql: `array_to_string(source."${field}", ' ')`,
+	sql: asInertText(`array_to_string(source."${field}", ' ')`),
 });
 
 /** One key of a JSON field, whose values are of a `kind` of field. */
-export const inside = (field, key, kind) => ({
-	header: `${field}.${key}`,
-	sql: `(source."${field}" ->> ${pg.escapeLiteral(key)})::${ANSWER_TYPES[kind] ?? 'text'}`,
-});
+export function inside(field, key, kind) {
+	const sql = `source."${field}" ->> ${pg.escapeLiteral(key)}`;
+	return { header: `${field}.${key}`, sql: NEVER_TEXT.includes(kind) ? sql : asInertText(sql) };
+}
 
-const namesOf = ({ entity, name }) =>
-	`SELECT id, ${entity === 'household' ? 'head_name' : 'name'} AS name, status FROM ${name}`;
+const namesOf = ({ entity, name }) => `
+	SELECT id, ${asInertText(entity === 'household' ? 'head_name' : 'name')} AS name, status
+	FROM ${name}`;
 
 /** An id, then the name of what it points to, and `withStatus` whether that is retired. */
 export function named(field, entities = REGISTER_NAMES, { withStatus } = {}) {
@@ -39,14 +42,14 @@ export function named(field, entities = REGISTER_NAMES, { withStatus } = {}) {
 	];
 }
 
-/** A CSV file as `{ name, header, sql }`. `source` takes the project as $1 and has a `seq`. */
-export function csvFile(name, source, nestedColumns) {
+/** A CSV file as `{ name, header, sql }`, with the oldest change first if it is `sorted`. */
+export function csvFile(name, source, nestedColumns, { sorted = true } = {}) {
 	const columns = nestedColumns.flat(Infinity);
 	return {
 		name: `${name}.csv`,
 		header: columns.map(({ header }) => header),
 		sql: `SELECT ${columns.map(({ sql }) => sql).join(', ')}
 			FROM (${source}) source ${columns.map(({ join }) => join).join(' ')}
-			ORDER BY source.seq`,
+			${sorted ? 'ORDER BY source.seq' : ''}`,
 	};
 }

@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import pg from 'pg';
+import { to as copyTo } from 'pg-copy-streams';
 
 // Without this mark, Excel shows Hindi as nonsense.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -15,8 +17,22 @@ const toLines = (rows) =>
  */
 export const toCsv = (rows) => BYTE_ORDER_MARK + toLines(rows);
 
-/** `toCsv` piece by piece, for rows that arrive in batches. */
-export async function* streamCsv(header, batches) {
-	yield toCsv([header]);
-	for await (const rows of batches) yield toLines(rows);
+/** SQL that gives a text as `toCsv` writes it: with an apostrophe if it would run as a formula. */
+export const asInertText = (sql) =>
+	`CASE WHEN ${sql} ~ ${pg.escapeLiteral(FORMULA_START.source)} THEN '''' || (${sql}) ELSE ${sql} END`;
+
+/**
+ * A query's rows as a CSV file, piece by piece. PostgreSQL writes it, so that a million rows cost
+ * the event loop little. The query must pass each text through `asInertText`.
+ */
+export async function* copyCsv(db, header, sql) {
+	// PostgreSQL would cut a long column name short, and ends its lines with a bare line feed.
+	yield toCsv([header]).replace(LINE_END, '\n');
+	const rows = db.query(copyTo(`COPY (${sql}) TO STDOUT (FORMAT csv)`));
+	try {
+		yield* rows.iterator({ destroyOnReturn: false });
+	} finally {
+		// The connection takes no other command until the rest has been read.
+		rows.on('error', () => {}).resume();
+	}
 }

@@ -1,8 +1,10 @@
+import pg from 'pg';
+
 import { inSnapshot } from '../database.js';
 import { inBatches } from '../queries/batches.js';
 import { findPhoto } from '../queries/photos.js';
 import { loadRules } from '../services/rules.js';
-import { streamCsv } from './csv.js';
+import { copyCsv } from './csv.js';
 import { csvFilesOf } from './files.js';
 import { PHOTOS } from './sources.js';
 
@@ -17,7 +19,8 @@ async function* photoFiles(db, projectId) {
 
 async function* projectFiles(db, projectId, { rules, photos }) {
 	for (const { name, header, sql } of csvFilesOf(rules)) {
-		yield { name, content: streamCsv(header, inBatches(db, sql, [projectId])) };
+		// COPY takes no parameters.
+		yield { name, content: copyCsv(db, header, sql.replaceAll('$1', pg.escapeLiteral(projectId))) };
 	}
 	if (photos) yield* photoFiles(db, projectId);
 }

@@ -1,11 +1,11 @@
 import { ENTITIES, ENTITY_NAMES } from '../../schemas/entities.js';
 import { TOOLS, valueFields } from '../../schemas/entry.js';
 import { TABLES } from '../tables.js';
-import { asJson, asList, csvFile, inside, named, plain } from './columns.js';
+import { asList, csvFile, inside, named, plain, text } from './columns.js';
 import * as source from './sources.js';
 
 const POINTS_TO = { villageId: ['village'], createdBy: ['user'], updatedBy: ['user'] };
-const BY_TYPE = { jsonb: asJson, 'text[]': asList };
+const BY_TYPE = { text, 'text[]': asList };
 
 function columnsOfField(entity, { field, type }) {
 	const { fields, parent } = ENTITIES[entity] ?? {};
@@ -30,13 +30,15 @@ const entityFile = (entity) =>
 
 function entriesFile(toolCode, rules) {
 	const answers = Object.entries(valueFields(toolCode, rules));
-	return csvFile(`entries_${toolCode}`, source.entriesOf(toolCode), [
+	const columns = [
 		columnsOf('entry', {
 			subjectId: named('subjectId', [TOOLS[toolCode].subject], { withStatus: true }),
 			values: answers.map(([key, { kind }]) => inside('values', key, kind)),
 		}),
 		plain('replaced'),
-	]);
+	];
+	// Entries are most of a project, and sorting them would hold up the stream.
+	return csvFile(`entries_${toolCode}`, source.entriesOf(toolCode), columns, { sorted: false });
 }
 
 const listedMember = named('memberId', ['member'], { withStatus: true });
@@ -51,20 +53,21 @@ function membershipFile(entity) {
 }
 
 const HISTORY_COLUMNS = [
-	['at', 'entity', 'recordId', 'recordName'].map(plain),
+	['at', 'entity', 'recordId'].map(plain),
+	text('recordName'),
 	named('userId', ['user']),
-	asJson('record'),
+	plain('record'),
 ];
 
 /** Every CSV file of a project's export. Its `rules` name the household questions. */
 export const csvFilesOf = (rules) => [
 	...['project', 'village', 'indicator', 'template'].map(entityFile),
 	csvFile('pick_lists', source.PICK_LISTS, [
-		['list', 'code'].map(plain),
+		['list', 'code'].map(text),
 		['en', 'hi'].map((language) => inside('label', language)),
 		plain('hidden'),
 	]),
-	csvFile('users', source.USERS, columnsOf('user', { accountId: plain('email') })),
+	csvFile('users', source.USERS, columnsOf('user', { accountId: text('email') })),
 	csvFile(
 		'user_villages',
 		source.itemsOf('user', 'villageIds', { owner: 'userId', item: 'villageId' }),
@@ -75,7 +78,11 @@ export const csvFilesOf = (rules) => [
 	csvFile(
 		'attendance',
 		source.itemsOf('session', 'presentMemberIds', { owner: 'sessionId', item: 'memberId' }),
-		[['sessionId', 'kind', 'date', 'topic', 'reviewState', 'status'].map(plain), listedMember],
+		[
+			['sessionId', 'kind', 'date', 'reviewState', 'status'].map(plain),
+			text('topic'),
+			listedMember,
+		],
 	),
 	...Object.keys(TOOLS).map((toolCode) => entriesFile(toolCode, rules)),
 	csvFile('conflict_copies', source.CONFLICT_COPIES, HISTORY_COLUMNS),
