@@ -89,6 +89,12 @@ describe('a file gives the same people as the clean one', () => {
 			"गांव (Village),Head's name,Caste / जाति,Mob. No.,Land in acres,नाम,Sex (M/F),YOB,Relation to HH head",
 		),
 		'as a web page named .xls': `<html><table>${GRID.map((row) => `<tr><td>${row.join('</td><td>')}</td></tr>`).join('')}</table></html>`,
+		'with a row of units, in a table that starts at B2': workbookOf({
+			List: [[], GRID[0], [null, null, null, null, 'acres'], ...GRID.slice(1)].map((row) => [
+				null,
+				...row,
+			]),
+		}),
 		'split over two sheets after a sheet of notes': workbookOf({
 			Notes: [['Village', 'Surveyed by']],
 			Rampur: GRID.slice(0, 7),
@@ -228,6 +234,7 @@ test('a file that cannot be read as a list is refused with the cause', async () 
 		[CLEAN.replace('\n', '\n,,,,hectares\n'), /in acres.*"hectares"/],
 		[fileWith({ 'Land (irrigated)': '1' }), /"Land" and "Land \(irrigated\)"/],
 		[CLEAN.replace('Mohan', '"Mohan'), /Row 3 has a quotation mark/],
+		['Village,Head,Caste,Sex,Age,Land,\n,,,,,Irrigated,Dry', /"Land" is split/],
 		[HEADER, /no rows/],
 		['', /no rows/],
 		['%PDF-1.7', /not a spreadsheet/],

@@ -6,10 +6,10 @@ import { tooLarge } from '../errors.js';
 export const HEADER_SEARCH_ROWS = 50;
 export const MAX_COLUMNS = 16_384;
 
-export const isFilled = (cell) => cell !== '' && tidyLine(cell) !== '';
+export const isFilled = (cell = '') => cell !== '' && tidyLine(cell) !== '';
 
 /** A cell's text as a message quotes it. */
-export const excerpt = (cell) => tidyLine(cell.slice(0, LIMITS.nameLength.max));
+export const excerpt = (cell = '') => tidyLine(cell.slice(0, LIMITS.nameLength.max));
 
 /** Refuses a file with more rows than the limit. */
 export function checkRowCount(count) {

@@ -31,7 +31,7 @@ export function passSchema(schema, input) {
 /** What a row says in one column, or null for a blank, a dash or "NA". */
 export function textAt(cells, field) {
 	if (!cells[field]) return null;
-	const text = tidyLine(cells[field]);
+	const text = tidyLine(cells[field]).normalize();
 	if (SPREADSHEET_ERROR.test(text)) throw new RowProblem('cell_error', field);
 	if (LOST_LETTERS.test(text)) throw new RowProblem('letters_lost', field);
 	if (DITTO_MARKS.test(text) || meansDitto(text)) throw new RowProblem('ditto', field);

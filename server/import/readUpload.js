@@ -8,14 +8,13 @@ import { meansTotal } from './words.js';
 
 const BIRTH_FIELDS = ['birthYear', 'birthDate', 'age'];
 
-/** Totals, a header repeated on each page, and rows with only a serial number are no records. */
+/** A header repeated on each page, and rows with only a serial number are no records. */
 function recordRowsOf({ rows, columns }) {
 	const used = columns.filter(({ field }) => field);
 	return rows.filter(
-		({ cells, firstText }) =>
+		({ cells }) =>
 			used.some(({ field }) => isFilled(cells[field])) &&
-			!used.every(({ field, heading }) => excerpt(cells[field]) === heading) &&
-			!meansTotal(excerpt(firstText)),
+			!used.every(({ field, heading }) => excerpt(cells[field]) === heading),
 	);
 }
 
@@ -30,12 +29,13 @@ function locate(problem, cells, columns) {
 }
 
 function readTable(table, readRow, sheet) {
-	return table.rows.map(({ number, cells, overflows }) => {
+	return table.rows.flatMap(({ number, cells, overflows, firstText }) => {
 		try {
 			if (overflows) throw new RowProblem('extra_cells');
 			return { sheet, number, ...readRow(cells) };
 		} catch (problem) {
 			if (!(problem instanceof RowProblem)) throw problem;
+			if (meansTotal(excerpt(firstText))) return [];
 			return { sheet, number, problem: locate(problem, cells, table.columns) };
 		}
 	});
@@ -67,17 +67,17 @@ export async function readUpload(bytes, kindName, context) {
 	const { countHeadings, findHeader } = headerFinder(kind);
 	const sheets = await readSheets(bytes, countHeadings);
 	const tables = listsAmong(sheets, findHeader);
+	checkRowCount(tables.reduce((sum, table) => sum + table.rows.length, 0));
 
-	const count = tables.reduce((sum, { rows }) => sum + rows.length, 0);
-	if (count === 0) throw invalid('file_empty');
-	checkRowCount(count);
+	const rows = tables.flatMap((table) =>
+		readTable(table, kind.reader(context, table), tables.length > 1 ? table.name : undefined),
+	);
+	if (rows.length === 0) throw invalid('file_empty');
 
 	const readNames = tables.map(({ name }) => name);
 	return {
-		sheets: tables.map(({ rows, ...layout }) => layout),
+		sheets: tables.map(({ name, headerRow, columns }) => ({ name, headerRow, columns })),
 		otherSheets: sheets.map(({ name }) => name).filter((name) => !readNames.includes(name)),
-		rows: tables.flatMap((table) =>
-			readTable(table, kind.reader(context, table), tables.length > 1 ? table.name : undefined),
-		),
+		rows,
 	};
 }

@@ -18,9 +18,27 @@ function bestColumn(candidates) {
 function checkLandUnit(rows, headerPlace, { index }) {
 	const heading = rows
 		.slice(Math.max(headerPlace - 1, 0), headerPlace + 2)
-		.map(({ cells }) => excerpt(cells[index] ?? ''))
+		.map(({ cells }) => excerpt(cells[index]))
 		.find((text) => !/^\p{N}/u.test(text) && wordsOf(text).some(isOtherLandUnit));
 	if (heading) throw invalid('land_unit', { field: 'landAcres', params: { heading } });
+}
+
+/** Whether the row under the header carries it on, with units or the names of part columns. */
+function continuesHeader({ cells }, used) {
+	const stated = used.filter(
+		({ index, heading }) => !['', heading].includes(excerpt(cells[index])),
+	);
+	const isData = ({ field, index }) => field === 'village' || /\p{N}/u.test(cells[index]);
+	return stated.length < used.length / 2 && !stated.some(isData);
+}
+
+/** "Land" over "Irrigated" and "Dry" would be read as its first part alone. */
+function checkUnsplit(header, parts, used) {
+	const split = used.find(
+		({ index }) =>
+			!isFilled(header[index + 1]) && isFilled(parts[index]) && isFilled(parts[index + 1]),
+	);
+	if (split) throw invalid('column_split', { params: { heading: split.heading } });
 }
 
 /** The refusal of a sheet that lacks a column. */
@@ -64,12 +82,15 @@ export function tableOf(sheet, { place, candidates }) {
 	const used = [...candidates.values()].map(bestColumn);
 	const land = used.find(({ field }) => field === 'landAcres');
 	if (land) checkLandUnit(sheet.rows, place, land);
+	const next = sheet.rows[place + 1];
+	const isTwoRows = next !== undefined && continuesHeader(next, used);
+	if (isTwoRows) checkUnsplit(header.cells, next.cells, used);
 
 	const fieldAt = new Map(used.map(({ index, field }) => [index, field]));
 	const columns = header.cells
 		.map((cell, index) => ({ heading: excerpt(cell), field: fieldAt.get(index) ?? null }))
 		.filter(({ heading }) => heading);
-	const rows = sheet.rows.slice(place + 1).map(({ number, cells }) => ({
+	const rows = sheet.rows.slice(place + (isTwoRows ? 2 : 1)).map(({ number, cells }) => ({
 		number,
 		cells: Object.fromEntries(used.map(({ field, index }) => [field, cells[index] ?? ''])),
 		firstText: cells.find(isFilled) ?? '',

@@ -13,6 +13,7 @@ export default {
 	column_missing:
 		'The column "{{english}}" ({{hindi}}) is missing. Add it, or use the blank template.',
 	column_twice: 'The columns "{{first}}" and "{{second}}" mean the same. Rename or remove one.',
+	column_split: 'The column "{{heading}}" is split into parts. Give it as one column.',
 	land_unit: 'Land must be in acres, but its column says "{{heading}}". Convert it to acres.',
 
 	extra_cells: 'This row has more cells than the header. Look for a comma inside a value.',
