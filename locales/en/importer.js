@@ -40,7 +40,8 @@ export default {
 	firstRows: 'The first {{count}} are shown.',
 	joinsExisting: 'Joins an existing household',
 	household: 'Head: {{name}}',
-	acres: '{{figure}} acres',
+	acres_one: '{{count}} acre',
+	acres_other: '{{count}} acres',
 	headerRow: 'Headings in row {{row}}',
 	readAs: 'Read as: {{name}}',
 	notRead: 'Not read',
@@ -83,6 +84,5 @@ export default {
 		unsent_other: '{{count}} records on this phone have not been sent and will be left out.',
 		action: 'Export all data',
 		working: 'A large project takes a few minutes. Keep the app open.',
-		done: 'The export is ready',
 	},
 };

@@ -38,7 +38,8 @@ export default {
 	firstRows: 'यहाँ पहली {{count}} दिख रही हैं।',
 	joinsExisting: 'पहले से दर्ज परिवार में',
 	household: 'मुखिया: {{name}}',
-	acres: '{{figure}} एकड़',
+	acres_one: '{{count}} एकड़',
+	acres_other: '{{count}} एकड़',
 	headerRow: 'कॉलम के नाम लाइन {{row}} में',
 	readAs: 'इसे माना गया: {{name}}',
 	notRead: 'नहीं पढ़ा गया',
@@ -81,6 +82,5 @@ export default {
 		unsent_other: 'इस फ़ोन के {{count}} रिकॉर्ड अभी भेजे नहीं गए हैं, वे इसमें नहीं आएँगे।',
 		action: 'सारी जानकारी एक्सपोर्ट करें',
 		working: 'बड़ी परियोजना में कुछ मिनट लगते हैं। ऐप खुला रखें।',
-		done: 'एक्सपोर्ट तैयार है',
 	},
 };
