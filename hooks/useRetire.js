@@ -6,17 +6,19 @@ import { useWorkspace } from '@/context/WorkspaceProvider';
 import { useFormat } from '@/hooks/useFormat';
 import { isRetirable } from '@/lib/recordLife';
 import { ownName } from '@/lib/recordText';
+import { collectivesLeftShort, readFamily } from '@/lib/rosters';
 import { TOOLS } from '@/schemas/entry';
 
-/** How many members and monthly entries leave the lists along with a record. */
-async function countDependants(store, entity, { id, villageId }) {
-	if (!Object.values(TOOLS).some(({ subject }) => subject === entity)) return {};
-	const members = await store.list('member', { villageId, where: { householdId: id } });
-	const subjects = new Set([id, ...members.map((member) => member.id)]);
-	const entries = await store.list('entry', { villageId });
+/** How many members and entries leave the lists with a record, and which collectives fall `short`. */
+async function readLosses(store, entity, record) {
+	if (!Object.values(TOOLS).some(({ subject }) => subject === entity)) return { short: [] };
+	const members = await readFamily(store, record);
+	const subjects = new Set([record, ...members].map(({ id }) => id));
+	const entries = await store.list('entry', { villageId: record.villageId });
 	return {
 		members: members.length,
 		entries: entries.filter(({ subjectId }) => subjects.has(subjectId)).length,
+		short: await collectivesLeftShort(store, subjects),
 	};
 }
 
@@ -28,13 +30,15 @@ export function useRetire() {
 	const format = useFormat();
 
 	async function ask(entity, record) {
-		const losses = Object.entries(await countDependants(store, entity, record))
+		const { short, ...counts } = await readLosses(store, entity, record);
+		const shortfalls = short.map(({ name }) => t('collectives.tooFew.follows', { name }));
+		const losses = Object.entries(counts)
 			.filter(([, count]) => count > 0)
 			.map(([kind, count]) => t(`common.retire.${kind}`, { count }));
 		const name = ownName(record);
 		return confirm({
 			title: name ? t('common.retire.named', { name }) : t('common.retire.unnamed'),
-			message: [...losses, t('common.retire.follows')].join(' '),
+			message: [...losses, ...shortfalls, t('common.retire.follows')].join(' '),
 			label: t('common.retire.action'),
 			destructive: true,
 		});

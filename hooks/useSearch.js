@@ -1,18 +1,16 @@
 import { useMemo } from 'react';
 
-import { searchKey } from '@/lib/text';
+import { search, searchEntryOf } from '@/lib/search';
 
-/** The `{ label, detail? }` options that match the typed text, however it is spelt or spaced. */
+/** The `{ label, detail? }` options that match the typed text, those that match by label first. */
 export function useSearch(options, text) {
-	const wanted = searchKey(text);
-	const searching = wanted !== '';
-	const keys = useMemo(
-		() =>
-			searching ? options.map(({ label, detail }) => searchKey(label + (detail ?? ''))) : null,
+	const searching = text.trim() !== '';
+	const entries = useMemo(
+		() => (searching ? options.map(({ label, detail }) => searchEntryOf([label, detail])) : null),
 		[options, searching],
 	);
 	return useMemo(
-		() => (keys ? options.filter((_, index) => keys[index].includes(wanted)) : options),
-		[options, keys, wanted],
+		() => (entries ? search(options, (_, index) => entries[index], text) : options),
+		[options, entries, text],
 	);
 }

@@ -13,28 +13,33 @@ import { unique } from '@/lib/collections';
 const PAGE = 25;
 const SEARCH_FROM = 8;
 
+function withFirst(options, values) {
+	const first = new Set(values);
+	const isFirst = (option) => first.has(option.value);
+	return [...options.filter(isFirst), ...options.filter((option) => !isFirst(option))];
+}
+
 /** In a long list, puts first what was ticked other than here, so no row moves under a thumb. */
-function useTickedFirst(options, value) {
+function useTickedFirst(options, value, pinned) {
 	const [order, setOrder] = useState({ first: value, expected: value });
 	if (value.join() !== order.expected.join()) setOrder({ first: value, expected: value });
 	const sorted = useMemo(() => {
-		if (options.length <= PAGE) return options;
-		const first = new Set(order.first);
-		const isFirst = (option) => first.has(option.value);
-		return [...options.filter(isFirst), ...options.filter((option) => !isFirst(option))];
-	}, [options, order.first]);
+		const ticked = options.length > PAGE ? order.first : [];
+		return withFirst(withFirst(options, ticked), pinned);
+	}, [options, order.first, pinned]);
 	return [sorted, (expected) => setOrder({ first: order.first, expected })];
 }
 
 /**
  * Ticks any number of `{ value, label, detail? }` options. It draws a page of rows however many
- * there are, and keeps values that no option shows. `allLabel` adds a button that ticks them all.
+ * there are, and keeps values that no option shows. `allLabel` adds a button that ticks them all,
+ * and the `pinned` values come first.
  */
-export function Checklist({ label, options, value, onChange, allLabel, emptyText }) {
+export function Checklist({ label, options, value, onChange, allLabel, emptyText, pinned }) {
 	const { t } = useTranslation();
 	const [search, setSearch] = useState('');
 	const [limit, setLimit] = useState(PAGE);
-	const [sorted, expectValue] = useTickedFirst(options, value);
+	const [sorted, expectValue] = useTickedFirst(options, value, pinned);
 	const matches = useSearch(sorted, search);
 	const ticked = new Set(value);
 	const unseen = ticked.size - options.filter((option) => ticked.has(option.value)).length;

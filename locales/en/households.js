@@ -1,1 +1,59 @@
-export default {};
+export default {
+	new: 'New household',
+	edit: 'Edit household',
+	members: 'Members ({{number}})',
+	list: {
+		search: 'Name, hamlet or phone',
+		count_one: '1 household',
+		count_other: '{{count}} households',
+		matched: 'Found: {{matched}}',
+		updated: 'Updated {{month}}',
+		noUpdate: 'No update yet',
+		emptyTitle: 'No households yet',
+		emptyMessage: 'Add the first one. It needs no signal.',
+	},
+	form: {
+		noLand: '0 if none',
+		knownHamlets: 'Used in this village',
+		head: 'Head',
+		memberNumber: 'Member {{number}}',
+		remove: 'Remove',
+		removeTitle: 'Remove {{name}}?',
+		removeMessage: 'This person will not be saved as a member of the household.',
+	},
+	member: {
+		add: 'Add member',
+		new: 'New member',
+		edit: 'Edit member',
+		ageOrYear: 'Age or birth year',
+		bornIn: 'Born in {{year}}',
+		noCollectives: 'This village has no collective yet.',
+		cannotLeave:
+			'{{name}} would have fewer than {{minimum}} members. Tick it again for now, and add someone else to it first.',
+		noHousehold: 'If the household is not in the list, register it with its members.',
+		householdRetired:
+			'This household is retired. Its members stay hidden until a supervisor brings it back.',
+	},
+	profile: {
+		details: 'Details',
+		enterMonth: 'Entry for {{month}}',
+		history: 'Who changed what',
+		addStory: 'Add story',
+		noStories: 'No case stories yet.',
+		noMembers: 'No members yet. Add the head first.',
+		noCollectives: 'No one here is in a collective. Tap a member to choose one.',
+	},
+	duplicate: {
+		household: 'This household may be registered already',
+		member: 'This person may be in the household already',
+		collective: 'This collective may be registered already',
+		reason: {
+			name: 'The name is alike.',
+			phone: 'The phone is the same.',
+			phone_name: 'The phone is the same and the name is alike.',
+		},
+		open: 'Open that one',
+		openNumber: 'Open number {{number}}',
+		saveAnyway: 'Save anyway',
+	},
+};
