@@ -45,7 +45,7 @@ export default function SetPasswordScreen() {
 		schema: setPasswordSchema,
 		defaults: { email, code: '', password: '' },
 		send: setPassword,
-		async onSaved(values) {
+		async onSaved(_reply, values) {
 			toast(t('account.passwordSaved'));
 			// The code is spent, so if the signal drops now she goes on from the sign-in screen.
 			await signIn(values).catch(goBack);
