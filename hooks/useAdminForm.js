@@ -1,13 +1,11 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addRow, changeRow } from '@/api/admin';
 import { toast } from '@/components/ui/Toast';
-import { useConfirm } from '@/context/DialogProvider';
 import { useWorkspace } from '@/context/WorkspaceProvider';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
 import { useServerForm } from '@/hooks/useServerForm';
 
 /** Sends only what was edited, so that a colleague's change to another field stands. */
@@ -16,26 +14,6 @@ function sendEdits(client, collection, id, opened, values) {
 		([name, value]) => JSON.stringify(value) !== JSON.stringify(opened?.[name]),
 	);
 	return edits.length > 0 ? changeRow(client, collection, id, Object.fromEntries(edits)) : {};
-}
-
-/** Asks before a form with typing in it closes, until the returned function is called. */
-function useLeaveQuestion(isDirty) {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
-	const confirm = useConfirm();
-	const isFree = useRef(false);
-	usePreventRemove(isDirty, async ({ data }) => {
-		const question = {
-			title: t('forms.leave.title'),
-			message: t('admin.unsaved'),
-			label: t('forms.leave.action'),
-			destructive: true,
-		};
-		if (isFree.current || (await confirm(question))) navigation.dispatch(data.action);
-	});
-	return () => {
-		isFree.current = true;
-	};
 }
 
 /**

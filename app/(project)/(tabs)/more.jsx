@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageSwitch, ThemeSwitch } from '@/components/session/PreferenceSwitches';
 import { Group, Row, Screen, SectionHeading, Text } from '@/components/ui';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { LIMITS } from '@/constants/limits';
 import { useSession } from '@/context/SessionProvider';
 import { useDrafts } from '@/hooks/useRecords';
@@ -11,11 +11,6 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { useUnsentCount } from '@/hooks/useSync';
 import { joinParts } from '@/lib/format';
 import { isReviewer } from '@/schemas/account';
-
-function LinkRow({ href, ...row }) {
-	const router = useRouter();
-	return <Row {...row} onPress={() => router.navigate(href)} />;
-}
 
 function SignedIn() {
 	const { t } = useTranslation();

@@ -1,8 +1,9 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Group, Row, Screen, SectionHeading } from '@/components/ui';
+import { Group, Screen, SectionHeading } from '@/components/ui';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { useSetup } from '@/hooks/useSetup';
 
 const PATHS_BY_HEADING = {
@@ -26,14 +27,9 @@ const ICONS = {
 
 function SectionRow({ path }) {
 	const { t } = useTranslation();
-	const router = useRouter();
 	const section = path.split('/').pop();
 	return (
-		<Row
-			icon={ICONS[section]}
-			title={t(`admin.${section}.title`)}
-			onPress={() => router.navigate(`/admin/${path}`)}
-		/>
+		<LinkRow icon={ICONS[section]} title={t(`admin.${section}.title`)} href={`/admin/${path}`} />
 	);
 }
 
