@@ -12,10 +12,11 @@ const WAITING = { isPending: true };
 export function LoadedSheet({ title, queries, children }) {
 	const late = queries.find((query) => !query.isFetchedAfterMount || !query.data);
 	if (!late) return children(...queries.map(({ data }) => data));
+	const refetch = () => queries.forEach((query) => query.refetch());
 	return (
 		<Sheet title={title}>
 			<View className="flex-1 px-4">
-				<QueryState query={late.data ? WAITING : late} />
+				<QueryState query={late.data ? WAITING : { ...late, refetch }} />
 			</View>
 		</Sheet>
 	);
