@@ -19,7 +19,6 @@ function groupsOf(alike) {
 		const shown = runs.slice(start, start + RUNS_PER_GROUP);
 		groups.push({
 			...alike[0],
-			row: shown[0].first,
 			count: shown.reduce((sum, { first, last }) => sum + last - first + 1, 0),
 			rows: shown
 				.map(({ first, last }) => (first === last ? first : `${first}–${last}`))
@@ -32,9 +31,11 @@ function groupsOf(alike) {
 /**
  * Gathers an import's bad or skipped rows by reason, so that one misspelt village in a thousand
  * rows is read once. Each group has a `count` and its `rows` as a short text, such as "2–9, 14".
+ * Every reason comes once before any is continued.
  */
 export function groupByReason(listed) {
 	const reasonOf = ({ sheet, column, value, message }) =>
 		[sheet, column, value, message].join('\n');
-	return [...groupBy(listed, reasonOf).values()].flatMap(groupsOf);
+	const reasons = [...groupBy(listed, reasonOf).values()].map(groupsOf);
+	return [...reasons.map(([first]) => first), ...reasons.flatMap((groups) => groups.slice(1))];
 }

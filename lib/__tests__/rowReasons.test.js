@@ -30,3 +30,8 @@ test('thousands of scattered rows are all listed, in short groups', () => {
 	);
 	assert.ok(groups.every(({ count }) => count <= 20));
 });
+
+test('a common reason does not bury a rare one', () => {
+	const common = Array.from({ length: 100 }, (_, index) => misspelt(2 * index + 2));
+	assert.equal(groupByReason([...common, misspelt(999, 'Sonpr')])[1].value, 'Sonpr');
+});
