@@ -49,7 +49,7 @@ const reading =
 export const codeAt = reading((text, field, vocabulary) => {
 	const code = vocabulary.get(spellingKey(text));
 	if (code) return code;
-	const known = [...new Set(vocabulary.values())].join(', ');
+	const known = [...new Set(vocabulary.values())].join(', ').replaceAll('_', ' ');
 	throw new RowProblem('unknown_word', field, { known });
 });
 
