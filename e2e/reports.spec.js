@@ -6,6 +6,7 @@ import { saveApproved } from '../server/__tests__/support/figures.js';
 import { csvRows, unzip } from '../server/__tests__/support/zips.js';
 import { monthLabel } from '../server/services/reportColumns.js';
 import { expect, test } from './support/fixtures.js';
+import { approveOnScreen } from './support/review.js';
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 const figureOf = (page, name) => page.getByRole('group', { name });
@@ -38,16 +39,13 @@ test('Acceptance 7: Approval feeds dashboards', async ({ openPhone, project }) =
 		'meeting',
 		aMeeting(project.villages[0].id, meeting),
 	);
-	const { page, t } = await openPhone(project.supervisor);
+	const phone = await openPhone(project.supervisor);
+	const { page } = phone;
 	await press(page, 'Dashboards');
 	await expect(page.getByText('No data for this period')).toBeVisible();
 	await press(page, 'Back');
 
-	await page.getByRole('tab', { name: 'Review' }).click();
-	await press(page, issues);
-	await press(page, /^Approve$/);
-	await expect(page.getByText(t('review.empty.title'))).toBeVisible();
-
+	await approveOnScreen(phone, issues);
 	await page.getByRole('tab', { name: 'Home' }).click();
 	await press(page, 'Dashboards');
 	await expect(await scrollToCard(page, 'Women attendance share')).toHaveText(
