@@ -19,15 +19,20 @@ function withFirst(options, values) {
 	return [...options.filter(isFirst), ...options.filter((option) => !isFirst(option))];
 }
 
-/** In a long list, puts first what was ticked other than here, so no row moves under a thumb. */
+/** In a long list, puts ticked options first, but never at the tap itself: no row moves under a thumb. */
 function useTickedFirst(options, value, pinned) {
 	const [order, setOrder] = useState({ first: value, expected: value });
-	if (value.join() !== order.expected.join()) setOrder({ first: value, expected: value });
+	const sortAgain = () => setOrder({ first: value, expected: value });
+	if (value.join() !== order.expected.join()) sortAgain();
 	const sorted = useMemo(() => {
 		const ticked = options.length > PAGE ? order.first : [];
 		return withFirst(withFirst(options, ticked), pinned);
 	}, [options, order.first, pinned]);
-	return [sorted, (expected) => setOrder({ first: order.first, expected })];
+	return {
+		sorted,
+		expectValue: (expected) => setOrder({ first: order.first, expected }),
+		sortAgain,
+	};
 }
 
 /**
@@ -39,10 +44,16 @@ export function Checklist({ label, options, value, onChange, allLabel, emptyText
 	const { t } = useTranslation();
 	const [search, setSearch] = useState('');
 	const [limit, setLimit] = useState(PAGE);
-	const [sorted, expectValue] = useTickedFirst(options, value, pinned);
-	const matches = useSearch(sorted, search);
+	const { sorted, expectValue, sortAgain } = useTickedFirst(options, value, pinned);
+	const found = useSearch(options, search);
+	const matches = found === options ? sorted : found;
 	const ticked = new Set(value);
 	const unseen = ticked.size - options.filter((option) => ticked.has(option.value)).length;
+
+	function onSearch(text) {
+		setSearch(text);
+		if (text === '') sortAgain();
+	}
 
 	function change(next) {
 		expectValue(next);
@@ -62,7 +73,7 @@ export function Checklist({ label, options, value, onChange, allLabel, emptyText
 				)}
 			</View>
 			{(options.length >= SEARCH_FROM || search !== '') && (
-				<SearchBox value={search} onChange={setSearch} />
+				<SearchBox value={search} onChange={onSearch} />
 			)}
 			<Group>
 				{matches.slice(0, limit).map((option) => (
