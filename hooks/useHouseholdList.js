@@ -5,7 +5,7 @@ import { groupBy } from '@/lib/collections';
 import { hiddenMatches, householdEntryOf, sortHouseholds } from '@/lib/households';
 import { search } from '@/lib/search';
 
-const HOUSEHOLDS_PER_TURN = 300;
+const HOUSEHOLDS_PER_TURN = 200;
 
 const letScreenRespond = () => new Promise((resolve) => setTimeout(resolve));
 

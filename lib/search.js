@@ -35,13 +35,15 @@ function queryOf(typed) {
 	};
 }
 
+const holdsAll = (text, parts) => parts.every((part) => text.includes(part));
+
 function rankOf(entry, { words, phrase, sounds, otherScript }) {
 	const { key } = entry;
 	const at = key.indexOf(phrase);
 	if (at === 0) return RANKS.nameStart;
 	if (at > 0) return at < key.indexOf('|') ? RANKS.name : RANKS.elsewhere;
-	if (words.every((word) => key.includes(word))) return RANKS.eachWord;
-	return sounds.every((sound) => entry[otherScript].includes(sound)) ? RANKS.otherScript : null;
+	if (words.length > 1 && holdsAll(key, words)) return RANKS.eachWord;
+	return holdsAll(entry[otherScript], sounds) ? RANKS.otherScript : null;
 }
 
 /**
@@ -51,10 +53,10 @@ function rankOf(entry, { words, phrase, sounds, otherScript }) {
 export function search(items, entryOf, typed) {
 	const query = queryOf(typed);
 	const byRank = Object.values(RANKS).map(() => []);
-	items.forEach((item, index) => {
-		const entry = entryOf(item, index);
+	for (const item of items) {
+		const entry = entryOf(item);
 		const rank = entry ? rankOf(entry, query) : null;
 		if (rank !== null) byRank[rank].push(item);
-	});
+	}
 	return [].concat(...byRank);
 }

@@ -9,13 +9,13 @@ import { useVillageName } from '@/hooks/useVillageName';
 import { joinParts } from '@/lib/format';
 import { ownName } from '@/lib/recordText';
 
-function UpdateTag({ month }) {
+const UpdateTag = memo(function UpdateTag({ month }) {
 	const { t } = useTranslation();
 	const format = useFormat();
 	if (!month) return <Tag icon="calendar-blank-outline" label={t('households.list.noUpdate')} />;
 	const label = t('households.list.updated', { month: format.shortMonth(month) });
 	return <Tag icon="calendar-check-outline" label={label} />;
-}
+});
 
 /**
  * A household or collective in its list, with the `month` of its newest entry, a line of `note`

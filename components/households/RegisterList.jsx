@@ -1,45 +1,75 @@
 import { useRouter } from 'expo-router';
-import { useRef } from 'react';
+import { memo, startTransition, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { List, Screen, SearchBox, Text, VillageFilter } from '@/components/ui';
+import { List, SearchBox, Text, VillageFilter } from '@/components/ui';
+
+const FIRST_ROWS = 50;
+// Every row that is drawn ahead is drawn again at each keystroke.
+const DRAW_AHEAD = 100;
+
+/** Shows a letter at once. The list follows, and skips a letter if the next comes first. */
+function QuickSearch({ label, onChange }) {
+	const [text, setText] = useState('');
+	function type(typed) {
+		setText(typed);
+		startTransition(() => onChange(typed));
+	}
+	return <SearchBox label={label} value={text} onChange={type} />;
+}
+
+const Villages = memo(function Villages({ villageId }) {
+	const router = useRouter();
+	return (
+		<View className="flex-1">
+			<VillageFilter value={villageId} onChange={(village) => router.setParams({ village })} />
+		</View>
+	);
+});
 
 /**
- * The tab of households or of collectives: a `List` under a search box, a village filter and a
- * `tally`. `search` holds the box's props. A new record starts in the chosen village.
+ * The households or the collectives: a `List` under a search box, a village filter and a `tally`.
+ * It is handed more `items` as she scrolls, since it works out a place for each that it holds.
+ * A new record starts in the chosen village.
  */
-export function RegisterList({ entity, title, search, villageId, tally, addLabel, ...list }) {
+export function RegisterList({ entity, items, search, villageId, tally, addLabel, ...list }) {
 	const router = useRouter();
 	const rows = useRef(null);
+	const [limit, setLimit] = useState(FIRST_ROWS);
+	const [additions, setAdditions] = useState(0);
+	const shown = useMemo(() => items?.slice(0, limit), [items, limit]);
 
 	function onSearch(text) {
 		search.onChange(text);
+		setLimit(FIRST_ROWS);
 		rows.current.scrollToTop();
 	}
-	const add = () =>
+
+	// An old search would hide the new record.
+	function add() {
+		onSearch('');
+		setAdditions(additions + 1);
 		router.navigate({ pathname: `/edit/${entity}`, params: villageId ? { villageId } : {} });
+	}
 
 	return (
-		<Screen title={title} scroll={false}>
-			<List
-				ref={rows}
-				toolbar={<SearchBox {...search} onChange={onSearch} />}
-				header={
-					<View className="flex-row items-center gap-4">
-						<Text aria-live="polite" variant="muted" className="min-w-[35%] pl-1">
-							{list.items && tally(list.items.length)}
-						</Text>
-						<View className="flex-1">
-							<VillageFilter
-								value={villageId}
-								onChange={(village) => router.setParams({ village })}
-							/>
-						</View>
-					</View>
-				}
-				add={{ label: addLabel, onPress: add }}
-				{...list}
-			/>
-		</Screen>
+		<List
+			ref={rows}
+			items={shown}
+			onEndReached={() => items?.length > limit && setLimit(2 * limit)}
+			onEndReachedThreshold={4}
+			drawDistance={DRAW_AHEAD}
+			toolbar={<QuickSearch key={additions} label={search.label} onChange={onSearch} />}
+			header={
+				<View className="flex-row items-center gap-4">
+					<Text aria-live="polite" variant="muted" className="min-w-[40%] pl-1">
+						{items && tally(items.length)}
+					</Text>
+					<Villages villageId={villageId} />
+				</View>
+			}
+			add={{ label: addLabel, onPress: add }}
+			{...list}
+		/>
 	);
 }
