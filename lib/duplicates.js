@@ -4,8 +4,8 @@ import { ownName } from './recordText.js';
 import { soundOf } from './sounds.js';
 import { foldText, searchKey } from './text.js';
 
-const LETTERS_PER_SLIP = 7;
-const MOST_SLIPS = 2;
+/** In a shorter name, one other letter makes another name. */
+const SHORTEST_WITH_SLIP = 7;
 
 const digitsOf = (key) => key.replace(/\D/g, '');
 
@@ -16,11 +16,8 @@ const digitsOf = (key) => key.replace(/\D/g, '');
 export function isSameName(one, other) {
 	const [a, b] = [one, other].map(searchKey);
 	if (digitsOf(a) !== digitsOf(b)) return false;
-	const slips = Math.min(MOST_SLIPS, Math.floor(Math.max(a.length, b.length) / LETTERS_PER_SLIP));
-	return (
-		(a[0] === b[0] && distance(a, b) <= slips) ||
-		soundOf(foldText(one)) === soundOf(foldText(other))
-	);
+	const isSlip = a.length >= SHORTEST_WITH_SLIP && a[0] === b[0] && distance(a, b) === 1;
+	return a === b || isSlip || soundOf(foldText(one)) === soundOf(foldText(other));
 }
 
 function reasonsAlike(record, other) {

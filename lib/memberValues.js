@@ -1,8 +1,10 @@
 /** Members as forms hold them. A new household's form has its own under `members`. */
 import { recordSchema } from '../schemas/entities.js';
 import { birthYearFrom } from './ages.js';
+import { isSameName } from './duplicates.js';
 import { blankValues } from './formOpening.js';
 import { isHead } from './households.js';
+import { tidyLine } from './text.js';
 
 const TYPED_FIELDS = ['name', 'birthYear', 'sex', 'relation', 'isTechnician', 'isEntrepreneur'];
 const SPOUSE_SEX = { f: 'm', m: 'f' };
@@ -43,6 +45,17 @@ export const completeMembers = (household, rules) =>
 	joiningMembers(household, rules.today).flatMap(
 		({ record }) => recordSchema('member', rules).safeParse(record).data ?? [],
 	);
+
+/**
+ * When an `opened` household gets another head name, the head `member` who still has the old one,
+ * and whether renaming her `isWanted`. Unless the form says, it is for a new spelling only: quite
+ * another name may be a new head.
+ */
+export function headRenaming({ headName, renameHead }, opened, members) {
+	const member = members.find((one) => isHead(one) && one.name === opened.headName);
+	if (!member || tidyLine(headName) === member.name) return null;
+	return { member, isWanted: renameHead ?? isSameName(headName, member.name) };
+}
 
 /** The sex to offer for a role: for the head's spouse, the other one. */
 export function likelySex(relation, members) {

@@ -52,7 +52,7 @@ export function MemberPicker() {
 		/>
 	);
 	return (
-		<Field name="memberIds" label={label} hint={hint} below={addPerson}>
+		<Field name="memberIds" label={label} hint={hint} below={addPerson} errorAbove>
 			{({ value, onChange }) => (
 				<>
 					{newcomerIds.length > 1 && <Banner message={t('collectives.form.tickNewcomers')} />}

@@ -29,11 +29,8 @@ function useChangeAction(collective) {
 function Person({ member, label, detail }) {
 	const router = useRouter();
 	return (
-		<Row
-			title={label}
-			subtitle={detail}
-			onPress={() => router.navigate(`/household/${member.householdId}`)}
-		>
+		<Row title={label} onPress={() => router.navigate(`/household/${member.householdId}`)}>
+			<Text variant="caption">{detail}</Text>
 			{member.syncState !== 'synced' && <StateTag state={member.syncState} />}
 		</Row>
 	);

@@ -49,7 +49,7 @@ function MemberRow({ member }) {
 		edit,
 		flagsOf(member).length > 0 && link('records.entity.entry', ENTITY_ICONS.entry, entryHref),
 		link('households.profile.addStory', ENTITY_ICONS.story, newStoryHref('member', member)),
-		link('households.profile.history', 'history', `/history/${member.id}`),
+		member.updatedAt && link('households.profile.history', 'history', `/history/${member.id}`),
 		...retireActions('member', member),
 	].filter(Boolean);
 	return (

@@ -26,7 +26,8 @@ function Details({ entity, record }) {
 				<Row
 					icon="history"
 					title={t('households.profile.history')}
-					onPress={() => router.navigate(`/history/${record.id}`)}
+					subtitle={!record.updatedAt && t('households.profile.historyLater')}
+					onPress={record.updatedAt && (() => router.navigate(`/history/${record.id}`))}
 				/>
 			</Group>
 		</>

@@ -11,6 +11,16 @@ export const buttonOf = ({ page, t }, key, values) =>
 export const boxOf = ({ page, t }, key, scope = page) =>
 	scope.getByRole('textbox', { name: t(key), exact: true });
 
+/** The card or row whose text starts with a name. */
+export const rowOf = ({ page }, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+/** Taps a tab, by the name of its route. */
+export const openTab = ({ page, t }, name) =>
+	page.getByRole('tab', { name: t(`common.tabs.${name}`) }).click();
+
+/** A project's records of one type as the server has them. */
+export const storedOf = async ({ admin }, entity) => (await admin.pullAll()).records[entity] ?? [];
+
 const chipsOf = ({ page, t }, field, scope = page, name) =>
 	scope
 		.getByRole('radiogroup', { name: t(`records.field.${field}`) })

@@ -15,7 +15,7 @@ export default {
 		minimum: 'Tick {{minimum}} or more.',
 		villageFirst: 'Choose the village first.',
 		addPerson: 'Add a missing person',
-		tickNewcomers: 'The household is saved. Tick those of it who are in this collective.',
+		tickNewcomers: 'The household is saved. Now tick who is in this collective.',
 	},
 	tooFew: {
 		title: 'Too few members',

@@ -8,7 +8,8 @@ import { CorrectableVillageField } from '@/components/households/CorrectableVill
 import { useDuplicateWarning } from '@/hooks/useDuplicateWarning';
 import { useRecordForm } from '@/hooks/useRecordForm';
 
-const LinkDateField = () => useWatch({ name: 'bankLinked' }) && <RecordField name="bankLinkedOn" />;
+const LinkDateField = () =>
+	useWatch({ name: 'bankLinked' }) && <RecordField name="bankLinkedOn" optional={false} />;
 
 export default function CollectiveForm() {
 	const { t } = useTranslation();

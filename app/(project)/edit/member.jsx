@@ -29,7 +29,7 @@ async function collectiveChanges({ id, moves }, store) {
 
 export default function MemberForm() {
 	const { t } = useTranslation();
-	const { id, householdId, villageId } = useLocalSearchParams();
+	const { id, householdId, villageId, forCollective } = useLocalSearchParams();
 	const { today } = useRules();
 	const { data: household } = useRecord('household', householdId);
 	const handBack = useHandBack();
@@ -57,7 +57,7 @@ export default function MemberForm() {
 			)}
 			<Frame>
 				<MemberFields />
-				<MembershipsField />
+				{!forCollective && <MembershipsField />}
 				<RecordField name="registeredOn" />
 			</Frame>
 		</RecordSheet>
