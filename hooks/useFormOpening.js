@@ -7,6 +7,7 @@ import { readUsualVillage } from '@/lib/usualVillage';
 
 /**
  * Reads what a record form opens on, once per id, so that a later pull never moves its base.
+ * Only a read-only record is read again, since a reviewer may return it meanwhile.
  * It has the shape of a query, and `reopen(id)` turns the same form to another draft or record.
  */
 export function useFormOpening(options, onOpened) {
@@ -27,15 +28,19 @@ export function useFormOpening(options, onOpened) {
 		setOutcome(result);
 	});
 
-	useEffect(() => {
+	const load = useEffectEvent(() =>
 		open(target.id).then(
 			(data) => settle({ target, data }),
 			(error) => settle({ target, error }),
-		);
-	}, [target]);
+		),
+	);
 
 	const isPending = outcome.target !== target;
 	const { data, error } = isPending ? {} : outcome;
+	const watched = data?.readOnly && options.entity;
+	useEffect(() => void load(), [target]);
+	useEffect(() => store.subscribe((topics) => topics.has(watched) && load()), [store, watched]);
+
 	const reopen = (id) => setTarget({ routeId, id });
 	return {
 		data,

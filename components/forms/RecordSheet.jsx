@@ -5,6 +5,7 @@ import { ScrollingForm } from '@/components/forms/Form';
 import { SaveBar, Sheet } from '@/components/forms/FormSheet';
 import { LocationField } from '@/components/forms/LocationField';
 import { RecordFields } from '@/components/records/RecordFields';
+import { RecordLinks } from '@/components/records/RecordLinks';
 import { RecordNotices } from '@/components/records/RecordNotices';
 import { WrongDateBanner } from '@/components/session/SessionBanners';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -25,6 +26,7 @@ function Locked({ entity, record, shown }) {
 				message={t(`forms.locked.${reason}`)}
 			/>
 			<RecordFields entity={entity} record={record} only={shown} />
+			<RecordLinks record={record} />
 		</>
 	);
 }
