@@ -5,9 +5,9 @@
 import { valueFields } from '../schemas/entry.js';
 import { isMonth, monthOfDate, shiftMonth } from './dates.js';
 import { ownName } from './recordText.js';
+import { sortByText } from './sorting.js';
 
 const CATCH_UP_DAYS = 15;
-const { compare } = new Intl.Collator('en-IN', { numeric: true });
 
 /** The month nearest to `wanted` that can have entries. Without a valid one, this month. */
 export function allowedMonth(wanted, { today, activeFrom }) {
@@ -57,13 +57,8 @@ export function countTasks(tasks) {
 /** Tasks in the order of her walk: village by village, then by hamlet, then by name. */
 export function inWalkingOrder(tasks, villages) {
 	const places = new Map(villages.map(({ id }, place) => [id, place]));
-	const byText = (a, b) => (a === b ? 0 : compare(a, b));
-	return [...tasks].sort(
-		({ subject: a }, { subject: b }) =>
-			places.get(a.villageId) - places.get(b.villageId) ||
-			byText(a.hamlet ?? '', b.hamlet ?? '') ||
-			byText(ownName(a), ownName(b)) ||
-			(a.id < b.id ? -1 : 1),
+	return sortByText(tasks, ({ subject }) =>
+		[places.get(subject.villageId), subject.hamlet, ownName(subject)].join('\n'),
 	);
 }
 

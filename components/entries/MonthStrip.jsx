@@ -9,13 +9,14 @@ import { classes } from '@/lib/classes';
 const MARKS = {
 	done: { ...TONES.success, icon: 'check-bold' },
 	due: { ...TONES.warning, icon: 'alert-outline' },
+	returned: { ...TONES.danger, icon: 'undo-variant' },
 	notDue: { ...TONES.neutral, ground: 'bg-background', icon: 'minus' },
 };
 
-function Month({ month, state, onPress }) {
+function Month({ month, state, entry, onPress }) {
 	const { t } = useTranslation();
 	const format = useFormat();
-	const { ground, text, color, icon } = MARKS[state];
+	const { ground, text, color, icon } = MARKS[entry && state === 'due' ? 'returned' : state];
 	return (
 		<Pressable
 			role="button"
@@ -33,12 +34,12 @@ function Month({ month, state, onPress }) {
 	);
 }
 
-/** `{ month, state }` in rows of six, oldest first, with each gap marked. A tap opens that month. */
+/** A subject's months in rows of six, oldest first, with each gap marked. A tap opens that month. */
 export function MonthStrip({ history, onOpen }) {
 	return (
 		<View className="-mx-2 flex-row flex-wrap">
-			{history.map(({ month, state }) => (
-				<Month key={month} month={month} state={state} onPress={() => onOpen(month)} />
+			{history.map((one) => (
+				<Month key={one.month} {...one} onPress={() => onOpen(one.month)} />
 			))}
 		</View>
 	);

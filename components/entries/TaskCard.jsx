@@ -11,7 +11,9 @@ export function TaskCard({ task: { label, detail, entry }, hasDraft, words, onPr
 		<Card onPress={onPress} className="flex-row items-center gap-2 pr-2">
 			<View className="flex-1 gap-0.5">
 				<Text variant="heading">{label}</Text>
-				<Text variant="muted">{detail}</Text>
+				<Text variant="muted" className="-mt-0.5">
+					{detail}
+				</Text>
 				{entry && <Text>{entrySummary(entry, words)}</Text>}
 				{entry ? (
 					<RecordTags entity="entry" record={entry}>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ROUND_ICONS } from '@/components/entries/icons';
@@ -70,6 +70,7 @@ export function Worklist({ toolCode }) {
 	const { village } = useLocalSearchParams();
 	const [month, setMonth] = useMonthParam();
 	const [search, setSearch] = useState('');
+	const rows = useRef(null);
 	const round = { toolCode, month, villageId: village };
 	const query = useRoundQuery(['worklist', round], (store) => readWorklist(store, round));
 	const tasks = useMemo(
@@ -79,6 +80,11 @@ export function Worklist({ toolCode }) {
 	const matches = useSearch(tasks, search);
 	const items = useMemo(() => withHeadings(matches), [matches]);
 	const drafted = useDraftedSubjects(month);
+
+	function showFromTop(change, value) {
+		change(value);
+		rows.current.scrollToTop();
+	}
 
 	function open({ id: subjectId }) {
 		const { pathname, params } = editHref('entry', { toolCode, subjectId, month });
@@ -93,14 +99,15 @@ export function Worklist({ toolCode }) {
 
 	return (
 		<List
+			ref={rows}
 			{...{ query, items, keyOf, renderItem }}
 			getItemType={typeOf}
 			searching={search !== ''}
 			empty={invitation(toolCode, t, router)}
 			toolbar={
 				<>
-					<MonthStepper value={month} onChange={setMonth} />
-					<SearchBox value={search} onChange={setSearch} />
+					<MonthStepper value={month} onChange={(next) => showFromTop(setMonth, next)} />
+					<SearchBox value={search} onChange={(text) => showFromTop(setSearch, text)} />
 				</>
 			}
 			header={

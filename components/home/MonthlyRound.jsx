@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ROUND_ICONS } from '@/components/entries/icons';
 import { RoundProgress } from '@/components/entries/RoundProgress';
-import { Button, Group, MonthStepper, ProgressBar, Text } from '@/components/ui';
+import { Button, Group, MonthStepper, Text } from '@/components/ui';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useMonthParam, useRoundQuery } from '@/hooks/useRound';
@@ -39,10 +39,9 @@ function ToolRow({ toolCode, month }) {
 			{counts ? (
 				<RoundProgress toolCode={toolCode} counts={counts} />
 			) : (
-				<>
-					<Text variant="muted">{waiting}</Text>
-					<ProgressBar label={waiting} value={0} />
-				</>
+				<Text variant="muted" className="min-h-[46px]">
+					{waiting}
+				</Text>
 			)}
 		</LinkRow>
 	);

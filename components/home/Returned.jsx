@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useRecordTitle } from '@/components/records';
-import { Button, Group, Tag, Text } from '@/components/ui';
+import { StateTag, useRecordTitle } from '@/components/records';
+import { Button, Group, Text } from '@/components/ui';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useReturned } from '@/hooks/useRecords';
 import { editHref } from '@/lib/routes';
+import { toolOf } from '@/lib/tools';
 
 /** A returned record with its reviewer's comment, cut to `lines` if given. It opens the form. */
 export function ReturnedRow({ entity, record, lines }) {
@@ -13,7 +15,10 @@ export function ReturnedRow({ entity, record, lines }) {
 	return (
 		<LinkRow title={useRecordTitle(entity, record)} href={editHref(entity, record)}>
 			<Text numberOfLines={lines}>{record.reviewComment}</Text>
-			<Tag tone="danger" icon="undo-variant" label={t('common.record.returned')} />
+			<View className="flex-row flex-wrap items-center gap-x-2 py-0.5">
+				<StateTag state="returned" />
+				<Text variant="caption">{t(`records.tool.${toolOf(entity, record) ?? entity}`)}</Text>
+			</View>
 		</LinkRow>
 	);
 }
@@ -26,7 +31,7 @@ export function Returned() {
 	if (returned.length === 0) return null;
 	return (
 		<Group>
-			<ReturnedRow {...returned[0]} lines={3} />
+			<ReturnedRow {...returned[0]} lines={2} />
 			{returned.length > 1 && (
 				<Button
 					variant="plain"

@@ -10,14 +10,10 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { useDrafts } from '@/hooks/useRecords';
 import { useSetup } from '@/hooks/useSetup';
 import { joinParts } from '@/lib/format';
+import { ACTIVITY_TOOLS, LISTED_TOOLS } from '@/lib/tools';
 
-const OTHER_TOOLS = {
-	attendance: ENTITY_ICONS.session,
-	enterprise_school: ENTITY_ICONS.cohort,
-	meeting: ENTITY_ICONS.meeting,
-	event: ENTITY_ICONS.event,
-	story: ENTITY_ICONS.story,
-};
+const iconOf = (tool) =>
+	ENTITY_ICONS[tool === 'enterprise_school' ? 'cohort' : ACTIVITY_TOOLS[tool].entity];
 
 function Drafts() {
 	const { t } = useTranslation();
@@ -42,11 +38,11 @@ function FieldWork() {
 			<MonthlyRound />
 			<SectionHeading title={t('home.tools')} />
 			<Group>
-				{Object.entries(OTHER_TOOLS).map(([tool, icon]) => (
+				{LISTED_TOOLS.map((tool) => (
 					<LinkRow
 						key={tool}
 						href={`/tool/${tool}`}
-						icon={icon}
+						icon={iconOf(tool)}
 						title={t(`records.tool.${tool}`)}
 					/>
 				))}
