@@ -23,7 +23,7 @@ export function Input({ label, invalid, before, after, onBlur, ...props }) {
 				cursorColor={colors.tint}
 				textAlignVertical={props.multiline ? 'top' : 'center'}
 				className={classes(
-					'min-w-0 flex-1 px-3 py-2 font-sans text-lg text-foreground placeholder:text-muted web:outline-none',
+					'min-w-0 flex-1 px-3 py-2 font-sans text-lg text-foreground placeholder:text-muted web:outline-none web:placeholder-shown:text-foreground',
 					props.multiline ? 'min-h-28' : 'min-h-12',
 				)}
 				onFocus={() => setFocused(true)}
