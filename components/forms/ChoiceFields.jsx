@@ -82,7 +82,7 @@ export function CheckboxField({ label, hint, ...frame }) {
 /** Any number of options; see `Checklist`. */
 export function ChecklistField({ options, allLabel, emptyText, ...frame }) {
 	return (
-		<Field {...frame}>
+		<Field errorAbove {...frame}>
 			{({ value, onChange }) => (
 				<Checklist
 					{...{ options, allLabel, emptyText, onChange }}
@@ -97,7 +97,7 @@ export function ChecklistField({ options, allLabel, emptyText, ...frame }) {
 /** A list of members; see `MemberChecklist`. */
 export function MemberListField({ villageId, among, allLabel, emptyText, ...frame }) {
 	return (
-		<Field {...frame}>
+		<Field errorAbove {...frame}>
 			{({ value, onChange }) => (
 				<MemberChecklist
 					{...{ villageId, among, allLabel, emptyText, onChange }}

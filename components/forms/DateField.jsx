@@ -43,7 +43,7 @@ export function DateField({ min = `${LIMITS.firstYear}-01-01`, max, ...frame }) 
 	function toggle() {
 		Keyboard.dismiss();
 		setOpen(!open);
-		if (!open) requestAnimationFrame(() => places.scrollToFirst([frame.name]));
+		requestAnimationFrame(() => places.scrollToFirst([frame.name]));
 	}
 
 	return (
@@ -59,7 +59,7 @@ export function DateField({ min = `${LIMITS.firstYear}-01-01`, max, ...frame }) 
 							max={max ?? today}
 							onChange={(date) => {
 								onChange(date);
-								setOpen(false);
+								toggle();
 							}}
 						/>
 					)}

@@ -24,15 +24,27 @@ function FieldError({ error }) {
 /**
  * The frame of every field: its label, a `hint`, the control with anything `beside` it, its error,
  * and anything `below`. `children({ value, onChange, onBlur, invalid })` draws the control.
- * `optional` is said in the label, unless it is `'unsaid'`.
+ * `optional` is said in the label, unless it is `'unsaid'`. A control that is taller than the screen
+ * takes `errorAbove`.
  */
-export function Field({ name, label, optional, hint, beside, below, className, children }) {
+export function Field({
+	name,
+	label,
+	optional,
+	hint,
+	beside,
+	below,
+	errorAbove,
+	className,
+	children,
+}) {
 	const { t } = useTranslation();
 	const { places } = useFormParts();
 	const { field, fieldState } = useController({ name });
 	const { value, onChange, onBlur } = field;
 	const error = fieldState.error?.message ? fieldState.error : null;
 	const notePlace = useCallback((view) => places.setFrame(name, view), [places, name]);
+	const message = error && <FieldError error={error} />;
 	const control = children({ value, onChange, onBlur, invalid: error !== null });
 	return (
 		<View ref={notePlace} collapsable={false} className={classes('gap-1.5', className)}>
@@ -47,6 +59,7 @@ export function Field({ name, label, optional, hint, beside, below, className, c
 					{hint}
 				</Text>
 			)}
+			{errorAbove && message}
 			{beside ? (
 				<View className="flex-row gap-2">
 					<View className="flex-1">{control}</View>
@@ -55,7 +68,7 @@ export function Field({ name, label, optional, hint, beside, below, className, c
 			) : (
 				control
 			)}
-			{error && <FieldError error={error} />}
+			{!errorAbove && message}
 			{below}
 		</View>
 	);
