@@ -224,3 +224,13 @@ test('with the relay down, the administrator is told, and sets a password that t
 	await field.sees('account.passwordSaved');
 	expect(await canSignIn(server, { ...person, password: 'one of her own' })).toBe(true);
 });
+
+test('a form that could not load opens after one retry', async ({ project, openPhone }) => {
+	const office = inHand(await openPhone(project.admin));
+	await office.blockApi();
+	await office.page.goto('/admin/edit/user');
+	await office.sees('common.offline.title');
+	await office.unblockApi();
+	await office.tap('common.retry');
+	await expect(office.page.getByRole('checkbox', { name: 'Sonpur' })).toBeVisible();
+});

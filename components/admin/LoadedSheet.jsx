@@ -10,7 +10,8 @@ const WAITING = { isPending: true };
 
 /** Draws `children(...data)`, a form's sheet, once each query has a fresh answer to start from. */
 export function LoadedSheet({ title, queries, children }) {
-	const late = queries.find((query) => !query.isFetchedAfterMount || !query.data);
+	// A query reports changes only to the properties that were read, so read both of every one.
+	const [late] = queries.filter(({ isFetchedAfterMount, data }) => !isFetchedAfterMount || !data);
 	if (!late) return children(...queries.map(({ data }) => data));
 	const refetch = () => queries.forEach((query) => query.refetch());
 	return (
