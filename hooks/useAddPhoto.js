@@ -14,13 +14,13 @@ export function useAddPhoto({ getValues, setValue, keepDraft }) {
 	const format = useFormat();
 
 	async function add(source) {
-		setValue('awaitsPhoto', true);
+		setValue('pickingSince', Date.now());
 		try {
 			if (!(await keepDraft())) throw new StoreError('storage_full');
 			const name = await photos.pick(source);
 			if (name) setValue('photoPaths', [...getValues('photoPaths'), name]);
 		} finally {
-			setValue('awaitsPhoto', null);
+			setValue('pickingSince', null);
 			await keepDraft();
 		}
 	}

@@ -7,6 +7,7 @@ import { toast } from '@/components/ui/Toast';
 import { useWorkspace } from '@/context/WorkspaceProvider';
 import { useFormat } from '@/hooks/useFormat';
 import { useServerMutation, useServerPages, useServerQuery } from '@/hooks/useServer';
+import { withoutRecords } from '@/lib/reviewing';
 
 const LISTS = 'reviewLists';
 
@@ -31,15 +32,8 @@ function useSettle() {
 	const queryClient = useQueryClient();
 	const { sync } = useWorkspace();
 	return (records) => {
-		const ids = new Set(records.map(({ id }) => id));
-		const trim = (page) => ({
-			...page,
-			items: page.items.filter(({ record }) => !ids.has(record.id)),
-		});
-		queryClient.setQueriesData(
-			{ queryKey: ['server', LISTS] },
-			(list) => list && { ...list, pages: list.pages.map(trim) },
-		);
+		const trim = (list) => list && withoutRecords(list, records);
+		queryClient.setQueriesData({ queryKey: ['server', LISTS] }, trim);
 		sync.run();
 	};
 }

@@ -11,6 +11,10 @@ export function kindName(entity, record, t) {
 	return t(tool ? `records.tool.${tool}` : `records.entity.${entity}`);
 }
 
+/** Where an activity stands: `retired`, or else its review state. */
+export const standingOf = ({ status, reviewState }) =>
+	status === 'retired' ? status : reviewState;
+
 const headCount = (women, men, t) =>
 	joinParts(t('tools.women', { count: women }), t('tools.men', { count: men }));
 
@@ -33,4 +37,4 @@ export const whereAndWhen = (entity, { villageId, date }, { format, nameOf }) =>
 
 /** What was written in an activity's long fields. */
 export const narrativeOf = ({ issues, actions, summary, body }) =>
-	joinParts(issues, actions, summary, body);
+	[issues, actions, summary, body].filter(Boolean).join('\n');

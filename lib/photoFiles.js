@@ -2,7 +2,6 @@
  * The photo files on a phone, which is `{ store, storage, photos }`. A ledger holds every name that
  * an unfinished story has had, so that those that it ends without can be deleted.
  */
-import { LIMITS } from '../constants/limits.js';
 import { unique } from './collections.js';
 
 const isStory = ({ entity }) => entity === 'story';
@@ -50,12 +49,21 @@ export function keepPhotosTidy(phone) {
 	return phone.store.subscribe((topics) => (topics.has('story') || topics.has('drafts')) && tidy());
 }
 
-/** Puts a picture taken while Android had closed the app into its draft, and gives that draft's id. */
+function endPicking(store, draft, name) {
+	const photoPaths = draft.values.photoPaths.concat(name ?? []);
+	return store.putDraft({ ...draft, values: { ...draft.values, photoPaths, pickingSince: null } });
+}
+
+/**
+ * Puts a picture taken while Android had closed the app into the draft that last opened the camera,
+ * and gives that draft's id.
+ */
 export async function recoverPhoto({ store, photos }) {
-	const draft = (await store.drafts()).find(({ values }) => values.awaitsPhoto);
-	if (!draft) return null;
-	const name = await photos.recover();
-	const photoPaths = draft.values.photoPaths.concat(name ?? []).slice(0, LIMITS.storyPhotos);
-	await store.putDraft({ ...draft, values: { ...draft.values, photoPaths, awaitsPhoto: null } });
-	return draft.id;
+	const [last, ...older] = (await store.drafts())
+		.filter(({ values }) => values.pickingSince)
+		.sort((a, b) => b.values.pickingSince - a.values.pickingSince);
+	if (!last) return null;
+	await endPicking(store, last, await photos.recover());
+	for (const draft of older) await endPicking(store, draft, null);
+	return last.id;
 }

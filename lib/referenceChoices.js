@@ -1,19 +1,20 @@
 /** The registers that a session or story can point to. */
+import { ageOf } from './ages.js';
 import { indexById } from './collections.js';
 import { joinParts } from './format.js';
 import { ownName } from './recordText.js';
-
-const { compare } = new Intl.Collator('en-IN', { numeric: true });
+import { sortByText } from './sorting.js';
 
 async function readOfType(store, entity, { villageId, chosen }) {
 	const listed = await store.list(entity, { villageId });
 	const isListed = listed.some(({ id }) => id === chosen);
 	const kept = chosen && !isListed && (await store.get(entity, chosen, { villageId }));
 	const homes = indexById(entity === 'member' ? await store.list('household', { villageId }) : []);
-	return listed
-		.concat(kept || [])
-		.sort((a, b) => compare(ownName(a), ownName(b)))
-		.map((record) => ({ entity, record, home: homes.get(record.householdId) }));
+	return sortByText(listed.concat(kept || []), ownName).map((record) => ({
+		entity,
+		record,
+		home: homes.get(record.householdId),
+	}));
 }
 
 /**
@@ -30,16 +31,19 @@ const DETAILS = {
 	member: ({ record, home }, { t, rules }) =>
 		joinParts(
 			home && t('forms.householdOf', { name: home.headName }),
-			t('forms.age', { years: rules.today.slice(0, 4) - record.birthYear }),
+			t('forms.age', { years: ageOf(record.birthYear, rules.today) }),
 		),
 	collective: ({ record }, { format }) => format.choice('collectiveType', record.type),
 	cohort: (_choice, { t }) => t('records.entity.cohort'),
 };
 
+const labelOf = ({ record }, { t }) =>
+	joinParts(ownName(record), record.status === 'retired' && t('common.state.retired'));
+
 /** Choices as a dropdown's options, each with what tells it from a namesake. */
 export const asOptions = (choices, words) =>
 	choices.map((choice) => ({
 		value: choice.record.id,
-		label: ownName(choice.record),
+		label: labelOf(choice, words),
 		detail: DETAILS[choice.entity](choice, words),
 	}));

@@ -28,6 +28,18 @@ export const warningsOf = (item, rules) =>
 export const isComplete = ({ missingPhotos }) => missingPhotos.length === 0;
 
 /**
+ * A paged list's `{ pages, pageParams }` without some records. An emptied page goes too, so that
+ * what is loaded, and reloaded from the start, does not grow as she works through the list.
+ */
+export function withoutRecords({ pages, pageParams }, records) {
+	const ids = new Set(records.map(({ id }) => id));
+	const left = pages
+		.map((page) => ({ ...page, items: page.items.filter(({ record }) => !ids.has(record.id)) }))
+		.filter(({ items }, index) => items.length > 0 || index === pages.length - 1);
+	return { pages: left, pageParams: pageParams.slice(0, left.length) };
+}
+
+/**
  * A record's history, newest first: each accepted version and each conflicting copy, with the
  * version that stood `before` it.
  */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useSetup } from '@/hooks/useSetup';
+import { standingOf } from '@/lib/activityText';
 import { isReviewer } from '@/schemas/account';
 
 /** The row that leads to who changed what. */
@@ -17,7 +18,7 @@ export function HistoryLink({ record }) {
 export function RecordLinks({ record }) {
 	const { t } = useTranslation();
 	const { user } = useSetup();
-	const state = record.status === 'retired' ? 'retired' : record.reviewState;
+	const state = standingOf(record);
 	if (!record.updatedAt) return null;
 	return (
 		<Group>

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
 import { pointOf, takesLocation } from '@/lib/recordLife';
 
-const STATES = {
+/** The tone and icon of each state's tag. */
+export const STATE_LOOKS = {
 	local: { tone: 'neutral', icon: 'file-edit-outline' },
 	pending: { tone: 'warning', icon: 'cloud-upload-outline' },
 	synced: { tone: 'success', icon: 'cloud-check-outline' },
@@ -19,7 +20,7 @@ const STATES = {
 /** A sync state, a review state or `retired`. */
 export function StateTag({ state }) {
 	const { t } = useTranslation();
-	return <Tag {...STATES[state]} label={t(`common.state.${state}`)} />;
+	return <Tag {...STATE_LOOKS[state]} label={t(`common.state.${state}`)} />;
 }
 
 /** Says so when a record that should have a point has none, or is still waiting for it. */

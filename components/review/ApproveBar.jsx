@@ -7,7 +7,7 @@ import { useRules } from '@/hooks/useSetup';
 import { warningsOf } from '@/lib/reviewing';
 
 /** Approves the ticked items, after saying how many of them carry a warning. */
-export function ApproveBar({ items }) {
+export function ApproveBar({ items, onAgreed }) {
 	const { t } = useTranslation();
 	const confirm = useConfirm();
 	const rules = useRules();
@@ -22,7 +22,9 @@ export function ApproveBar({ items }) {
 			message: warning + t('review.many.follows'),
 			label: t('review.action.approve'),
 		});
-		if (agreed) approval.mutate(items.map(({ record }) => record));
+		if (!agreed) return;
+		approval.mutate(items.map(({ record }) => record));
+		onAgreed();
 	}
 
 	return (

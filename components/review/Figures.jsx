@@ -18,7 +18,7 @@ function Figure({ figure: { code, field, value, earlier, jump }, month, words })
 						{fieldText(value, field, words)}
 					</Text>
 				</View>
-				{month && (
+				{month && (earlier ?? value) != null && (
 					<Text variant="caption" className="text-right">
 						{`${month}: ${fieldText(earlier, field, words)}`}
 					</Text>
@@ -34,7 +34,7 @@ const isSame = ({ value, earlier }) => value === earlier;
 export function Figures({ item, words, brief }) {
 	const { t, format, rules } = words;
 	const figures = figuresOf(item, rules);
-	const month = item.previous && format.shortMonth(item.previous.month);
+	const month = item.previous && format.month(item.previous.month);
 	return (
 		<View>
 			{figures.map((figure) => (

@@ -11,7 +11,7 @@ import { HEADING_FIELDS } from '@/lib/activityText';
 
 const SHOWN_ELSEWHERE = [...HEADING_FIELDS, 'values'];
 
-function Warnings({ item, words, isSettled }) {
+function Warnings({ item, words, isSettled, onReload }) {
 	const { entity, record, missingPhotos, parentRetired } = item;
 	const { t } = words;
 	const [opened] = useState(record);
@@ -22,20 +22,26 @@ function Warnings({ item, words, isSettled }) {
 					<Changes entity={entity} before={opened} after={record} words={words} />
 				</Banner>
 			)}
-			{missingPhotos.length > 0 && <Banner tone="warning" message={t('errors.photos_missing')} />}
+			{missingPhotos.length > 0 && (
+				<Banner
+					tone="warning"
+					message={t('errors.photos_missing')}
+					action={{ label: t('common.retry'), onPress: onReload }}
+				/>
+			)}
 			{parentRetired && <Banner tone="warning" message={t('review.retired.parent')} />}
 		</>
 	);
 }
 
 /** All of a record for its reviewer. Until `isSettled` by her, a newer version says what changed. */
-export function ItemDetails({ item, isSettled }) {
+export function ItemDetails({ item, isSettled, onReload }) {
 	const { entity, record, names } = item;
 	const words = useWords(entity, [], names);
 	return (
 		<>
 			<RecordHeading entity={entity} record={record} names={names} />
-			<Warnings item={item} words={words} isSettled={isSettled} />
+			<Warnings item={item} words={words} isSettled={isSettled} onReload={onReload} />
 			<RecordNotices record={record} />
 			<ConflictCopies item={item} />
 			{entity === 'entry' && (
@@ -45,7 +51,7 @@ export function ItemDetails({ item, isSettled }) {
 				</Card>
 			)}
 			<RecordFields entity={entity} record={record} names={names} omit={SHOWN_ELSEWHERE} />
-			<StoryPhotos storyId={record.id} names={record.photoPaths} />
+			<StoryPhotos key={item.missingPhotos.join()} storyId={record.id} names={record.photoPaths} />
 			<Group>
 				<HistoryLink record={record} />
 			</Group>

@@ -23,7 +23,17 @@ function Picture({ storyId, name, label }) {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const { data: uri, error, refetch } = usePhoto(storyId, name);
-	if (uri) return <Image alt={label} source={{ uri }} resizeMode="contain" style={FRAME} />;
+	if (uri)
+		return (
+			<Image
+				accessible
+				role="img"
+				aria-label={label}
+				source={{ uri }}
+				resizeMode="contain"
+				style={FRAME}
+			/>
+		);
 	if (!error) return <Skeleton rows={1} />;
 	return (
 		<View className="gap-2 p-4">

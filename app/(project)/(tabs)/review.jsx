@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getQueue } from '@/api/review';
@@ -28,6 +28,9 @@ export default function ReviewScreen() {
 	const queue = useReviewList('queue', getQueue, { village, tool });
 	const items = queue.data ?? [];
 	const ticks = useTicks(items);
+	const list = useRef(null);
+	// What she has not read moves up as the approved records leave.
+	const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 	const ready = items.filter(isComplete);
 	const tickAll =
 		ticks.ticked.length < ready.length
@@ -42,10 +45,11 @@ export default function ReviewScreen() {
 			title={t('common.tabs.review')}
 			subtitle={items.length > 0 && waiting}
 			action={ready.length > 0 && tickAll}
-			footer={ticks.ticked.length > 0 && <ApproveBar items={ticks.ticked} />}
+			footer={ticks.ticked.length > 0 && <ApproveBar items={ticks.ticked} onAgreed={toTop} />}
 			scroll={false}
 		>
 			<List
+				ref={list}
 				query={queue}
 				keyOf={({ record }) => record.id}
 				getItemType={({ entity, record }) => record.toolCode ?? entity}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { getHistory } from '@/api/review';
+import { STATE_LOOKS } from '@/components/records';
 import { Changes } from '@/components/review/Changes';
 import { Card, List, Screen, Tag, Text } from '@/components/ui';
 import { useServerQuery } from '@/hooks/useServer';
@@ -11,9 +12,9 @@ import { timelineOf } from '@/lib/reviewing';
 const LOOKS = {
 	create: { tone: 'info', icon: 'plus' },
 	update: { tone: 'info', icon: 'pencil-outline' },
-	approve: { tone: 'success', icon: 'check-decagram-outline' },
-	return: { tone: 'danger', icon: 'undo-variant' },
-	retire: { tone: 'neutral', icon: 'archive-outline' },
+	approve: STATE_LOOKS.approved,
+	return: STATE_LOOKS.returned,
+	retire: STATE_LOOKS.retired,
 	restore: { tone: 'info', icon: 'restore' },
 	conflict: { tone: 'warning', icon: 'call-split' },
 };

@@ -49,7 +49,14 @@ export default function ReviewItemScreen() {
 			footer={hasDecisions && <Decisions item={item} decision={decision} act={act} />}
 		>
 			<QueryState query={query}>
-				{() => <ItemDetails key={id} item={item} isSettled={decision.isSuccess} />}
+				{() => (
+					<ItemDetails
+						key={id}
+						item={item}
+						isSettled={decision.isSuccess}
+						onReload={() => query.refetch()}
+					/>
+				)}
 			</QueryState>
 		</Screen>
 	);

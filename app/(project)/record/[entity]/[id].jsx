@@ -10,7 +10,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { useRetireActions } from '@/hooks/useRetire';
 import { useReviewItem } from '@/hooks/useReview';
 import { useSetup } from '@/hooks/useSetup';
-import { HEADING_FIELDS, kindName } from '@/lib/activityText';
+import { HEADING_FIELDS, kindName, standingOf } from '@/lib/activityText';
 import { isEditable } from '@/lib/recordLife';
 import { editHref } from '@/lib/routes';
 import { isReviewer } from '@/schemas/account';
@@ -25,7 +25,6 @@ function ServerCopies({ id }) {
 function Details({ entity, record }) {
 	const { t } = useTranslation();
 	const reviews = isReviewer(useSetup().user);
-	const state = record.status === 'retired' ? 'retired' : record.reviewState;
 	return (
 		<>
 			<RecordHeading entity={entity} record={record} />
@@ -33,7 +32,7 @@ function Details({ entity, record }) {
 			{reviews && record.syncState === 'synced' && <ServerCopies id={record.id} />}
 			{!reviews && !isEditable(entity, record) && (
 				<Text variant="muted" className="px-1">
-					{t(`forms.locked.${state}`)}
+					{t(`forms.locked.${standingOf(record)}`)}
 				</Text>
 			)}
 			<RecordFields entity={entity} record={record} omit={HEADING_FIELDS} />
