@@ -155,9 +155,10 @@ test('sessions of a collective and a new cohort go from offline to approved, and
 	await supervisor.press('Approve 2');
 	await supervisor.press('Approve');
 	await supervisor.sees('Nothing to review');
-	await expectOnServer(project, 'session', [
-		{ reviewState: 'approved', kind: 'enterprise_school', presentMemberIds: [group.members[2].id] },
+	const sessions = await onServer(project, 'session');
+	expect(sessions.toSorted((a, b) => a.kind.localeCompare(b.kind))).toMatchObject([
 		{ reviewState: 'approved', kind: 'attendance', facilitator: 'Anita Toppo' },
+		{ reviewState: 'approved', kind: 'enterprise_school', presentMemberIds: [group.members[2].id] },
 	]);
 
 	await changeMembership(project, group);
