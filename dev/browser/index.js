@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 import { createFiles } from '@/device/files';
 import { createPhotos } from '@/device/photos';
 
