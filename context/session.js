@@ -47,29 +47,26 @@ export function createSession(device) {
 	}
 
 	async function adopt(reply, email = state.email) {
-		if (current?.user.id === reply.user.id) return renew(reply);
+		if (current?.user.id === reply.user.id && email === current.email) return renew(reply);
 		const [previous, next] = [current, { ...reply, email }];
 		const connected = await connect(next);
 		await stored.writeSession(device, next);
 		current = next;
 		publish(connected);
-		if (previous) await release(previous);
+		if (previous && previous.user.id !== next.user.id) await release(previous);
 	}
 
 	async function signIn({ email, password }) {
 		await adopt(await auth.signIn(signedOut.client, { email, password }), email);
 	}
 
-	async function signInAgain({ password }) {
-		const reply = await auth.signIn(signedOut.client, { email: current.email, password });
+	/** Like `signIn`, but an account with several projects stays in this phone's. */
+	async function signInAgain({ email, password }) {
+		const reply = await auth.signIn(signedOut.client, { email, password });
 		const projectId = current.project.id;
-		if (reply.project.id === projectId) return adopt(reply);
-		return adopt(
-			await auth.switchProject(
-				clientWith(() => reply.token),
-				{ projectId },
-			),
-		);
+		if (reply.project.id === projectId || email !== current.email) return adopt(reply, email);
+		const client = clientWith(() => reply.token);
+		return adopt(await auth.switchProject(client, { projectId }));
 	}
 
 	async function signOut() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Form, FormProblem } from '@/components/forms/Form';
-import { PasswordField } from '@/components/forms/TextFields';
+import { EmailField, PasswordField } from '@/components/forms/TextFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/context/SessionProvider';
@@ -13,20 +13,19 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useSyncStatus } from '@/hooks/useSync';
 import { signInSchema } from '@/schemas/account';
 
-const passwordSchema = signInSchema.pick({ password: true });
-
 const useClockWrong = () => useSyncStatus(({ clockWrong }) => clockWrong);
 
 function PasswordForm() {
 	const { t } = useTranslation();
-	const { signInAgain } = useSession();
+	const { email, signInAgain } = useSession();
 	const form = useServerForm({
-		schema: passwordSchema,
-		defaults: { password: '' },
+		schema: signInSchema,
+		defaults: { email, password: '' },
 		send: (_client, values) => signInAgain(values),
 	});
 	return (
 		<Form form={form}>
+			<EmailField name="email" label={t('auth.email')} />
 			<PasswordField
 				name="password"
 				label={t('auth.password')}
