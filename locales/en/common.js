@@ -35,7 +35,7 @@ export default {
 	},
 	offline: {
 		title: 'This needs a connection',
-		message: 'Try again when you have a signal. Forms work without one.',
+		message: 'Try again when you have a signal. Field records can be saved without one.',
 	},
 	missing: {
 		title: 'This record is not on this phone',

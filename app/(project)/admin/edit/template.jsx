@@ -21,11 +21,14 @@ function TemplateSheet({ title, row: template = BLANK, choices: indicators }) {
 		defaults: template,
 	});
 	const options = indicators
-		.filter(({ status }) => status === 'active')
-		.map(({ code, name, nameHi, question }) => ({
+		.filter(({ code, status }) => status === 'active' || template.indicatorCodes.includes(code))
+		.map(({ code, name, nameHi, question, status }) => ({
 			value: code,
 			label: figures.name({ name, nameHi }),
-			detail: question && format.label(question.label),
+			detail:
+				status === 'retired'
+					? t('records.choices.status.retired')
+					: question && format.label(question.label),
 		}));
 	return (
 		<FormSheet title={title} form={form}>
