@@ -30,7 +30,8 @@ export async function* copyCsv(db, header, sql) {
 	yield toCsv([header]).replace(LINE_END, '\n');
 	const rows = db.query(copyTo(`COPY (${sql}) TO STDOUT (FORMAT csv)`));
 	try {
-		yield* rows.iterator({ destroyOnReturn: false });
+		// `yield*` would pass a reader's failure on, and so destroy the stream half read.
+		for await (const piece of rows.iterator({ destroyOnReturn: false })) yield piece;
 	} finally {
 		// The connection takes no other command until the rest has been read.
 		rows.on('error', () => {}).resume();
