@@ -38,22 +38,23 @@ export function createSession(device) {
 		await stored.removeToken(device, user);
 	}
 
-	async function renew(reply) {
-		await stored.writeToken(device, reply);
-		current.token = reply.token;
-		publish({ expired: false });
+	async function renew(signIn) {
+		const { token, email } = signIn;
+		await (email === current.email ? stored.writeToken : stored.writeSession)(device, signIn);
+		Object.assign(current, { token, email });
+		publish({ email, expired: false });
 		state.workspace.sync.run();
 		state.workspace.queryClient.invalidateQueries({ queryKey: ['server'] });
 	}
 
 	async function adopt(reply, email = state.email) {
-		if (current?.user.id === reply.user.id && email === current.email) return renew(reply);
+		if (current?.user.id === reply.user.id) return renew({ ...reply, email });
 		const [previous, next] = [current, { ...reply, email }];
 		const connected = await connect(next);
 		await stored.writeSession(device, next);
 		current = next;
 		publish(connected);
-		if (previous && previous.user.id !== next.user.id) await release(previous);
+		if (previous) await release(previous);
 	}
 
 	async function signIn({ email, password }) {
