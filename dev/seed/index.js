@@ -39,16 +39,14 @@ function reviewOf(dice, { entity, record }, thisMonth) {
 	return comesBack ? { action: 'return', reviewState: 'returned', reviewComment } : {};
 }
 
-/** Fills villages with records by `worker`, reviewed by `supervisor`. */
-export async function fillVillages(
-	deps,
-	{ project, villages, worker, supervisor, calendar, seed },
-) {
-	const dice = createDice(seed);
+/** Fills villages with records by `worker`, reviewed by `supervisor`. One joins each month. */
+async function fillVillages(deps, { project, villages, worker, supervisor, calendar }) {
+	const dice = createDice(7);
 	for (const [index, village] of villages.entries()) {
+		const sinceJoining = { ...calendar, months: calendar.months.slice(index) };
 		const saved = await changeProject(deps, { project, user: worker }, async (writer) => {
-			const versions = inventVillage(dice, village.id, index, calendar).map(([entity, record]) =>
-				editedVersion(entity, null, record, writer),
+			const versions = inventVillage(dice, village.id, index, sinceJoining).map(
+				([entity, record]) => editedVersion(entity, null, record, writer),
 			);
 			await writer.write(versions);
 			return versions.filter(({ entity }) => ENTITIES[entity].reviewed);
@@ -103,7 +101,7 @@ export async function seedSampleProject(deps) {
 		})),
 	);
 	const { project } = owner;
-	await fillVillages(deps, { project, villages, worker, supervisor, calendar, seed: 7 });
+	await fillVillages(deps, { project, villages, worker, supervisor, calendar });
 	await setTargets(deps, owner);
 	return { project, villages };
 }
