@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { memo, startTransition, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { List, SearchBox, Text, VillageFilter } from '@/components/ui';
@@ -7,16 +7,6 @@ import { List, SearchBox, Text, VillageFilter } from '@/components/ui';
 const FIRST_ROWS = 50;
 // Every row that is drawn ahead is drawn again at each keystroke.
 const DRAW_AHEAD = 100;
-
-/** Shows a letter at once. The list follows, and skips a letter if the next comes first. */
-function QuickSearch({ label, onChange }) {
-	const [text, setText] = useState('');
-	function type(typed) {
-		setText(typed);
-		startTransition(() => onChange(typed));
-	}
-	return <SearchBox label={label} value={text} onChange={type} />;
-}
 
 const Villages = memo(function Villages({ villageId }) {
 	const router = useRouter();
@@ -36,7 +26,6 @@ export function RegisterList({ entity, items, search, villageId, tally, addLabel
 	const router = useRouter();
 	const rows = useRef(null);
 	const [limit, setLimit] = useState(FIRST_ROWS);
-	const [additions, setAdditions] = useState(0);
 	const shown = useMemo(() => items?.slice(0, limit), [items, limit]);
 
 	function onSearch(text) {
@@ -48,7 +37,6 @@ export function RegisterList({ entity, items, search, villageId, tally, addLabel
 	// An old search would hide the new record.
 	function add() {
 		onSearch('');
-		setAdditions(additions + 1);
 		router.navigate({ pathname: `/edit/${entity}`, params: villageId ? { villageId } : {} });
 	}
 
@@ -59,7 +47,7 @@ export function RegisterList({ entity, items, search, villageId, tally, addLabel
 			onEndReached={() => items?.length > limit && setLimit(2 * limit)}
 			onEndReachedThreshold={4}
 			drawDistance={DRAW_AHEAD}
-			toolbar={<QuickSearch key={additions} label={search.label} onChange={onSearch} />}
+			toolbar={<SearchBox label={search.label} value={search.value} onChange={onSearch} />}
 			header={
 				<View className="flex-row items-center gap-4">
 					<Text aria-live="polite" variant="muted" className="min-w-[40%] pl-1">

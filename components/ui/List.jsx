@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import { QueryProblem } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useWorkspace } from '@/context/WorkspaceProvider';
@@ -51,7 +52,8 @@ function NextPage({ query }) {
  * - `empty` is the `{ icon, title, message }` invitation; while `searching` it says "nothing found".
  * - `add` is the `{ label, onPress }` main action.
  *
- * Rows are reused as they scroll, so they must keep no state of their own.
+ * Rows are reused as they scroll, so they must keep no state of their own. Never change `items` in
+ * a React transition: FlashList mutates its layouts during render, which must not be interrupted.
  */
 export function List({
 	query,
@@ -77,6 +79,7 @@ export function List({
 				data={items}
 				keyExtractor={keyOf}
 				renderItem={({ item, index }) => renderItem(item, index)}
+				CellRendererComponent={ListCell}
 				ItemSeparatorComponent={Gap}
 				ListHeaderComponent={
 					header || failed ? (
