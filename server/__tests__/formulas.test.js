@@ -16,7 +16,7 @@ after(server.stop);
 
 const MONTHS = ['2025-04', '2025-05', '2025-06'];
 const { project, villages } = await createQuarter(server);
-const { questions, lists } = await loadRules(server.deps, project);
+const { questions, lists } = await loadRules(server.pool, project.id, Date.now());
 const check = (formula) => checkFormula(formula, questions, lists);
 
 const evaluate = (formulas, scope) =>

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { LIMITS } from '../../constants/limits.js';
 import { readInWorker } from '../import/readInWorker.js';
 import { unpack } from '../import/unpack.js';
-import { takeTurns } from '../services/turns.js';
+import { createLimiter } from '../services/limiter.js';
 import { startTestServer } from './support/testServer.js';
 import { importForm, sample } from './support/uploads.js';
 import { zipToBuffer } from './support/zips.js';
@@ -69,16 +69,16 @@ test('reading stops at its cap on time or memory', async () => {
 	await assert.rejects(read(wide, { megabytes: 8, seconds: 60 }), /too much time or memory/);
 });
 
-test('heavy work waits its turn, and is refused when the line is full', async () => {
-	const inTurn = takeTurns({ atOnce: 1, waiting: 1, code: 'import_busy' });
+test('a limiter queues tasks and returns 429 when its queue is full', async () => {
+	const runTask = createLimiter({ concurrency: 1, maxQueued: 1, errorCode: 'import_busy' });
 	const [failed, waited, refused] = await Promise.allSettled([
-		inTurn(() => Promise.reject(new Error('failed'))),
-		inTurn(() => 'second'),
-		inTurn(() => 'third'),
+		runTask(() => Promise.reject(new Error('failed'))),
+		runTask(() => 'second'),
+		runTask(() => 'third'),
 	]);
 	assert.deepEqual(
 		[failed.status, waited.value, refused.reason.status],
 		['rejected', 'second', 429],
 	);
-	assert.equal(await inTurn(() => 'fourth'), 'fourth');
+	assert.equal(await runTask(() => 'fourth'), 'fourth');
 });

@@ -28,6 +28,6 @@ async function* projectFiles(db, projectId, { rules, photos }) {
 /** Hands `send` the files of all that a project holds, read from one snapshot as they are taken. */
 export const exportProject = ({ pool, clock }, project, { photos }, send) =>
 	inSnapshot(pool, async (db) => {
-		const rules = await loadRules({ pool: db, clock }, project);
+		const rules = await loadRules(db, project.id, clock.now());
 		return send(projectFiles(db, project.id, { rules, photos }));
 	});

@@ -46,7 +46,7 @@ async function writeOutcomes(writer, outcomes) {
 export async function importFile(deps, caller, file, body) {
 	if (!file) throw invalid('required', { field: 'file' });
 	const projectId = caller.project.id;
-	const rules = await loadRules(deps, caller.project);
+	const rules = await loadRules(deps.pool, projectId, deps.clock.now());
 	const { kind, commit, registeredOn } = parseInput(requestSchema(rules), body);
 	const villages = await listRows(deps.pool, 'village', projectId);
 	const upload = await readInWorker(file.buffer, kind, { rules, villages, registeredOn });

@@ -6,20 +6,22 @@ import { parseInput } from '../errors.js';
 import { exportProject } from '../export/exportProject.js';
 import { sendZip } from '../export/zip.js';
 import { adminsOnly } from '../middleware/access.js';
-import { takeTurns } from '../services/turns.js';
+import { createLimiter } from '../services/limiter.js';
 
 // An export holds one of the pool's connections for as long as its reader takes.
-const EXPORTS_AT_ONCE = 3;
+const EXPORT_CONCURRENCY = 3;
 const STALL_TIMEOUT_MS = 120_000;
 
 const querySchema = z.object({ photos: z.stringbool('invalid_value').default(false) });
 
 export function exportRoutes(deps) {
-	const inTurn = takeTurns({ atOnce: EXPORTS_AT_ONCE, code: 'export_busy' });
+	const runExport = createLimiter({ concurrency: EXPORT_CONCURRENCY, errorCode: 'export_busy' });
 	return Router().get('/export.zip', adminsOnly, async ({ caller: { project }, query }, res) => {
 		const options = parseInput(querySchema, query);
 		const name = `gramlekha-${dateIn(project.settings.timeZone, deps.clock.now())}.zip`;
 		res.setTimeout(STALL_TIMEOUT_MS, () => res.destroy());
-		await inTurn(() => exportProject(deps, project, options, (files) => sendZip(res, name, files)));
+		await runExport(() =>
+			exportProject(deps, project, options, (files) => sendZip(res, name, files)),
+		);
 	});
 }

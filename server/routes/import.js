@@ -10,7 +10,7 @@ import { importFile } from '../import/importFile.js';
 import { KINDS, kindSchema } from '../import/kinds.js';
 import { adminsOnly } from '../middleware/access.js';
 import { fileBody } from '../middleware/bodies.js';
-import { takeTurns } from '../services/turns.js';
+import { createLimiter } from '../services/limiter.js';
 
 const templateQuery = z.object({
 	kind: kindSchema,
@@ -18,7 +18,7 @@ const templateQuery = z.object({
 });
 
 export function importRoutes(deps) {
-	const inTurn = takeTurns({ atOnce: 1, waiting: 8, code: 'import_busy' });
+	const runImport = createLimiter({ concurrency: 1, maxQueued: 8, errorCode: 'import_busy' });
 	return Router()
 		.get('/admin/import/template.csv', adminsOnly, (req, res) => {
 			const { kind, language } = parseInput(templateQuery, req.query);
@@ -26,6 +26,6 @@ export function importRoutes(deps) {
 			res.attachment(`${kind}.csv`).send(toCsv([header]));
 		})
 		.post('/admin/import', adminsOnly, fileBody('file', LIMITS.importBytes), async (req, res) => {
-			res.json(await inTurn(() => importFile(deps, req.caller, req.file, req.body)));
+			res.json(await runImport(() => importFile(deps, req.caller, req.file, req.body)));
 		});
 }

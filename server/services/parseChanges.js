@@ -22,9 +22,14 @@ function parseChange(change, rules) {
 	return { id, changeId, entity, baseUpdatedAt, record, problem: error && firstProblem(error) };
 }
 
-/** Reads a push's changes. Each gets a clean `record` or a `problem` of its own. */
-export function parseChanges(changes, rules) {
+/** Throws a 400 unless `changes` is an array, and a 413 if it is longer than the limit. */
+export function checkBatchSize(changes) {
 	if (!Array.isArray(changes)) throw invalid('required', { field: 'changes' });
 	if (changes.length > LIMITS.pushChanges) throw tooLarge('too_many_changes');
+}
+
+/** Reads a push's changes. Each gets a clean `record` or a `problem` of its own. */
+export function parseChanges(changes, rules) {
+	checkBatchSize(changes);
 	return changes.map((change) => parseChange(change, rules));
 }

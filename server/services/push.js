@@ -6,7 +6,7 @@ import { readHead } from '../queries/counters.js';
 import { findDependents, findRecords, findReferenced } from '../queries/records.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { decideChanges } from './decide.js';
-import { parseChanges } from './parseChanges.js';
+import { checkBatchSize, parseChanges } from './parseChanges.js';
 import { loadRules } from './rules.js';
 import { changeProject } from './writer.js';
 
@@ -40,9 +40,11 @@ async function renewCursor({ db, projectId }, cursor) {
 /** Answers a push. A bad change is rejected alone. */
 export async function push(deps, caller, body) {
 	const cursor = readCursor(body?.since);
-	const changes = parseChanges(body?.changes, await loadRules(deps, caller.project));
+	checkBatchSize(body?.changes);
 
 	return changeProject(deps, caller, async (writer) => {
+		const rules = await loadRules(writer.db, writer.projectId, writer.now);
+		const changes = parseChanges(body.changes, rules);
 		const author = { userId: writer.userId, now: writer.now, villageIds: caller.villageIds };
 		const known = await loadKnown(writer, changes);
 		const { results, versions, conflicts } = decideChanges(changes, known, author);

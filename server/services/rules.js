@@ -1,18 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { rulesFor } from '../../schemas/rules.js';
-import { listRows } from '../queries/rows.js';
+import { findRuleInputs } from '../queries/projects.js';
 
-const lastByProject = new Map();
+const rulesByProject = new Map();
 
-/** A project's rules as of now. Unchanged rules keep their identity, and so their built schemas. */
-export async function loadRules({ pool, clock }, project) {
-	const [indicators, templates] = await Promise.all(
-		['indicator', 'template'].map((entity) => listRows(pool, entity, project.id)),
-	);
-	const rules = rulesFor({ project, indicators, templates, now: clock.now() });
-	if (!isDeepStrictEqual(rules, lastByProject.get(project.id))) {
-		lastByProject.set(project.id, rules);
-	}
-	return lastByProject.get(project.id);
+/**
+ * Loads a project's validation rules at the instant `now`. Unchanged rules keep their object
+ * identity, which is the key of the `recordSchema` cache.
+ */
+export async function loadRules(db, projectId, now) {
+	const rules = rulesFor({ ...(await findRuleInputs(db, projectId)), now });
+	if (!isDeepStrictEqual(rules, rulesByProject.get(projectId)))
+		rulesByProject.set(projectId, rules);
+	return rulesByProject.get(projectId);
 }

@@ -5,6 +5,10 @@ import { advanceCounter, lockCounter } from '../queries/counters.js';
 import { insertMoves } from '../queries/moves.js';
 import { upsertRows } from '../queries/rows.js';
 import { TABLES } from '../tables.js';
+import { createLimiter } from './limiter.js';
+
+const WRITE_QUEUE_OPTIONS = { concurrency: 1, maxQueued: 1000, errorCode: 'project_busy' };
+const writeLimiters = new Map();
 
 async function storeVersions(db, { projectId, userId }, versions) {
 	const byEntity = groupBy(versions, ({ entity }) => entity);
@@ -40,8 +44,20 @@ export async function openWriter(db, clock, author) {
 	return { ...author, db, now: clock.now(), write };
 }
 
-/** Runs `work(writer)` as one transaction on the caller's project. */
-export const changeProject = ({ pool, clock }, { project, user }, work) =>
-	inTransaction(pool, async (db) =>
-		work(await openWriter(db, clock, { projectId: project.id, userId: user.id })),
+function getWriteLimiter(projectId) {
+	if (!writeLimiters.has(projectId))
+		writeLimiters.set(projectId, createLimiter(WRITE_QUEUE_OPTIONS));
+	return writeLimiters.get(projectId);
+}
+
+/**
+ * Runs `work(writer)` as one transaction on the caller's project. A project's writes queue in this
+ * process, so that at most one pool connection waits for its lock.
+ */
+export function changeProject({ pool, clock }, { project, user }, work) {
+	const author = { projectId: project.id, userId: user.id };
+	const runWrite = getWriteLimiter(project.id);
+	return runWrite(() =>
+		inTransaction(pool, async (db) => work(await openWriter(db, clock, author))),
 	);
+}

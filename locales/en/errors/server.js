@@ -7,6 +7,7 @@ export default {
 	bad_reply: 'The answer did not come from the server. This Wi-Fi may need a login.',
 	server_error: 'Something went wrong on the server. Try again later.',
 	database_down: 'The server cannot reach its database.',
+	project_busy: 'The server is busy with this project. Try again in a few minutes.',
 	bad_request: 'The request could not be read.',
 	https_required: 'This server answers over HTTPS only.',
 	wrong_password: 'The e-mail or password is wrong.',
