@@ -66,10 +66,17 @@ export function recordSchema(entity, rules) {
 	return (schemasByRules.get(rules)[entity] ??= buildSchema(ENTITIES[entity], rules));
 }
 
+const REFERENCE_FIELDS = Object.fromEntries(
+	Object.values(ENTITIES).map(({ name, fields }) => [
+		name,
+		Object.entries(fields).filter(([, { to }]) => to),
+	]),
+);
+
 /** The records that this one points to, as `{ field, id, to }`; `to` lists possible entities. */
 export function referencesOf(entity, record) {
-	return Object.entries(ENTITIES[entity].fields).flatMap(([name, { to }]) =>
-		to ? [record[name]].flat().map((id) => ({ field: name, id, to: to(record) })) : [],
+	return REFERENCE_FIELDS[entity].flatMap(([name, { to }]) =>
+		[record[name]].flat().map((id) => ({ field: name, id, to: to(record) })),
 	);
 }
 

@@ -16,7 +16,13 @@ export const orRequired = (code) => ({
 	error: (issue) => (issue.input == null || issue.input === '' ? 'required' : code),
 });
 
-const isBlank = (value) => value == null || (typeof value === 'string' && tidyLine(value) === '');
+const LETTER_OR_DIGIT = /[\w\u0900-\u097f]/;
+
+function isBlank(value) {
+	if (typeof value !== 'string') return value == null;
+	// The first test is a fast path: most values need no `tidyLine`.
+	return !LETTER_OR_DIGIT.test(value) && tidyLine(value) === '';
+}
 
 const typed = (read, schema) =>
 	z.preprocess((value) => {

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { LIMITS } from '../../constants/limits.js';
 import { aChange, aHousehold, anEntry } from '../../dev/records.js';
 import { inTransaction } from '../database.js';
-import { nextVersion } from '../services/versions.js';
+import { editedVersion, nextVersion } from '../services/versions.js';
 import { changeProject, openWriter } from '../services/writer.js';
 import { startTestServer } from './support/testServer.js';
 import { until } from './support/until.js';
@@ -57,4 +57,23 @@ test('an oversized batch is refused without waiting for the lock', async () => {
 	const changes = Array(LIMITS.pushChanges + 1).fill({});
 	const { status } = await holdLock(admin, () => admin.request('POST', '/sync/push', { changes }));
 	assert.equal(status, 413);
+});
+
+test('a new record cannot overwrite one that another project is creating with the same id', async () => {
+	const [first, second] = [await server.newProject(), await server.newProject()];
+	const household = aHousehold(first.villages[0].id);
+	const createHousehold = (writer, { villages }) =>
+		writer.write([
+			editedVersion('household', null, { ...household, villageId: villages[0].id }, writer),
+		]);
+	let pendingRejection;
+	await holdLock(first.admin, async (writer) => {
+		await createHousehold(writer, first);
+		const secondWrite = changeProject(server.deps, second.admin, (secondWriter) =>
+			createHousehold(secondWriter, second),
+		);
+		pendingRejection = assert.rejects(secondWrite, { constraint: 'households_pkey' });
+		await waitForBlockedQuery();
+	});
+	await pendingRejection;
 });

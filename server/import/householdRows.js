@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { recordSchema } from '../../schemas/entities.js';
+import { getCompiledSchema } from '../compiledSchemas.js';
 import * as cell from './cells.js';
 import { spellingKey } from './spelling.js';
 import { villageFinder } from './villages.js';
@@ -68,7 +68,7 @@ export function householdReader({ rules, villages, registeredOn }, table) {
 		dates: { monthFirst: table.rows.some(({ cells }) => cell.isMonthFirst(cells.registeredOn)) },
 		registeredOn,
 	};
-	const pass = (entity, input) => cell.passSchema(recordSchema(entity, rules), input);
+	const pass = (entity, input) => cell.passSchema(getCompiledSchema(entity, rules), input);
 	return (cells) => {
 		const household = pass('household', householdOf(cells, known));
 		const member = pass('member', memberOf(cells, household, known));

@@ -1,14 +1,3 @@
-/** Writes one audit entry for each `{ seq, entity, action, record, changeId? }`. */
-export const insertAuditEntries = (db, { projectId, userId }, entries) =>
-	db.query(
-		`INSERT INTO audit_log (project_id, user_id, seq, entity, action, change_id, record_id, at, record)
-		SELECT $1, $2, seq, entity, action, "changeId", (record ->> 'id')::uuid,
-			(record ->> 'updatedAt')::timestamptz, record
-		FROM jsonb_to_recordset($3)
-			AS entry(seq bigint, entity text, action text, "changeId" text, record jsonb)`,
-		[projectId, userId, JSON.stringify(entries)],
-	);
-
 /** A Map from each of these change ids that was accepted to its `{ id, updatedAt }`. */
 export async function findAcceptedChanges(db, projectId, changeIds) {
 	// Left to the planner, the project would pick the wrong index in a table that just grew.

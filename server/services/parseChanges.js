@@ -1,16 +1,19 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../../constants/limits.js';
-import { ENTITY_NAMES, recordSchema } from '../../schemas/entities.js';
+import { ENTITY_NAMES } from '../../schemas/entities.js';
 import { orRequired } from '../../schemas/fields.js';
 import { firstProblem } from '../../schemas/rules.js';
+import { getCompiledSchema } from '../compiledSchemas.js';
 import { invalid, tooLarge } from '../errors.js';
 
-const envelopeSchema = z.object({
-	changeId: z.string(orRequired('invalid_id')).regex(/^[!-~]{1,100}$/, 'invalid_id'),
-	entity: z.enum(ENTITY_NAMES, orRequired('unknown_option')),
-	baseUpdatedAt: z.iso.datetime({ offset: true, error: 'date_format' }).nullish(),
-});
+const envelopeSchema = z.compile(
+	z.object({
+		changeId: z.string(orRequired('invalid_id')).regex(/^[!-~]{1,100}$/, 'invalid_id'),
+		entity: z.enum(ENTITY_NAMES, orRequired('unknown_option')),
+		baseUpdatedAt: z.iso.datetime({ offset: true, error: 'date_format' }).nullish(),
+	}),
+);
 
 function parseChange(change, rules) {
 	const id = typeof change?.record?.id === 'string' ? change.record.id : null;
@@ -18,7 +21,7 @@ function parseChange(change, rules) {
 	if (!envelope.success) return { id, problem: firstProblem(envelope.error) };
 
 	const { changeId, entity, baseUpdatedAt } = envelope.data;
-	const { data: record, error } = recordSchema(entity, rules).safeParse(change.record);
+	const { data: record, error } = getCompiledSchema(entity, rules).safeParse(change.record);
 	return { id, changeId, entity, baseUpdatedAt, record, problem: error && firstProblem(error) };
 }
 

@@ -15,7 +15,7 @@ export function nextVersion(entity, before, fields, now) {
 	const start = before ?? { id: fields.id ?? randomUUID(), status: 'active' };
 	// In Node 20, adding keys to a spread copy is several times slower than Object.assign.
 	const record = Object.assign({}, start, fields, { updatedAt: new Date(instant).toISOString() });
-	return { entity, record, action: actionOf(before, record) };
+	return { entity, record, isNew: !before, action: actionOf(before, record) };
 }
 
 /** `nextVersion` for a collected record that a user wrote. */

@@ -1,29 +1,11 @@
-import { groupBy, indexById } from '../../lib/collections.js';
-import { inTransaction } from '../database.js';
-import { insertAuditEntries } from '../queries/audit.js';
+import { disableSequentialScans, inTransaction } from '../database.js';
 import { advanceCounter, lockCounter } from '../queries/counters.js';
 import { insertMoves } from '../queries/moves.js';
-import { upsertRows } from '../queries/rows.js';
-import { TABLES } from '../tables.js';
+import { saveVersions } from '../queries/versions.js';
 import { createLimiter } from './limiter.js';
 
 const WRITE_QUEUE_OPTIONS = { concurrency: 1, maxQueued: 1000, errorCode: 'project_busy' };
 const writeLimiters = new Map();
-
-async function storeVersions(db, { projectId, userId }, versions) {
-	const byEntity = groupBy(versions, ({ entity }) => entity);
-	for (const entity of Object.keys(TABLES).filter((name) => byEntity.has(name))) {
-		const rows = byEntity.get(entity).map(({ record, seq }) => ({ seq, projectId, ...record }));
-		await upsertRows(db, entity, [...indexById(rows).values()]);
-	}
-	await insertAuditEntries(
-		db,
-		{ projectId, userId },
-		versions.filter(({ action }) => action),
-	);
-	const moves = versions.filter(({ movedFrom }) => movedFrom);
-	if (moves.length > 0) await insertMoves(db, moves);
-}
 
 /**
  * Takes the project's lock within a transaction and returns `{ db, projectId, userId, now, write }`.
@@ -31,14 +13,14 @@ async function storeVersions(db, { projectId, userId }, versions) {
  * Read what a decision rests on only after this resolves.
  */
 export async function openWriter(db, clock, author) {
+	await disableSequentialScans(db);
 	let seq = await lockCounter(db, author.projectId);
 	async function write(versions) {
 		if (versions.length === 0) return;
-		await storeVersions(
-			db,
-			author,
-			versions.map((version) => ({ seq: ++seq, ...version })),
-		);
+		const numbered = versions.map((version) => ({ seq: ++seq, ...version }));
+		await saveVersions(db, author, numbered);
+		const moves = numbered.filter(({ movedFrom }) => movedFrom);
+		if (moves.length > 0) await insertMoves(db, moves);
 		await advanceCounter(db, author.projectId, seq);
 	}
 	return { ...author, db, now: clock.now(), write };
