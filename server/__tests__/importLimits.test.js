@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { LIMITS } from '../../constants/limits.js';
+import { estimateRowCount } from '../import/delimited.js';
 import { readInWorker } from '../import/readInWorker.js';
 import { unpack } from '../import/unpack.js';
 import { createLimiter } from '../services/limiter.js';
@@ -58,6 +59,23 @@ test("a workbook's filled rows are counted before it is parsed", async () => {
 	await assert.rejects(unpack(await rowsOf('<c><v>1</v></c>')), /at most 100,000 rows/);
 	await assert.doesNotReject(unpack(await rowsOf('<c s="1"/>')));
 });
+
+test('the row estimate counts plain and quoted CSV rows', () => {
+	assert.equal(estimateRowCount(Buffer.from('Village,Year\r\n"Rampur","1985"\nसोनपुर,1990')), 3);
+});
+
+const SINGLE_ROW_FILES = {
+	'blank rows': Buffer.from('Rampur,1985\n\n,,\n"",""\n'),
+	'line breaks in a quoted cell': Buffer.from('Rampur,"first\nsecond\r\nthird"'),
+	'UTF-16 letters that contain a line feed byte': Buffer.from('मऊ,Usha,ऊषा,1985', 'utf16le'),
+	markup: Buffer.from('<table>\n<tr>\n<td>Rampur</td>\n<td>1985</td>\n</tr>\n</table>'),
+};
+
+for (const [description, bytes] of Object.entries(SINGLE_ROW_FILES)) {
+	test(`the row estimate does not overcount ${description}`, () => {
+		assert.ok(estimateRowCount(bytes) <= 1);
+	});
+}
 
 test('reading stops at its cap on time or memory', async () => {
 	const read = (bytes, caps) => readInWorker(bytes, 'villages', {}, caps);

@@ -38,7 +38,11 @@ const ROW = {
 	'Birth year': '1985',
 };
 
-const read = (content, known = context) => readUpload(Buffer.from(content), 'households', known);
+async function read(content, known = context) {
+	const { rowBatches, ...layout } = await readUpload(Buffer.from(content), 'households', known);
+	return { ...layout, rows: [...rowBatches].flat() };
+}
+
 const joined = (rows, separator = ',') => rows.map((row) => row.join(separator)).join('\n');
 
 const peopleIn = async (...file) =>

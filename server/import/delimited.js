@@ -20,6 +20,25 @@ function separatorOf(text, countHeadings) {
 // Quotes are left on a cell that has a space before it, or is written ="0123" to stay text.
 const unquote = (cell) => cell.replace(/^(?: +|=)"([^"]*)" *$/, '$1');
 
+const QUOTED_TEXT = /"[^"]*"/g;
+const LINE = /[^\r\n]+/g;
+const ASCII_WORD = /[a-z\d]{2}/i;
+
+const removeLineBreaks = (text) => text.replace(/[\r\n]/g, '');
+
+/**
+ * Returns a lower bound on the filled rows of a CSV file, without decoding it. Quoted line breaks,
+ * lines of markup and lines with no ASCII word or number, which includes UTF-16, are not counted.
+ */
+export function estimateRowCount(bytes) {
+	const text = bytes.toString('latin1').replace(QUOTED_TEXT, removeLineBreaks);
+	let rowCount = 0;
+	for (const [line] of text.matchAll(LINE)) {
+		if (ASCII_WORD.test(line) && !line.includes('<')) rowCount++;
+	}
+	return rowCount;
+}
+
 /** The one sheet of a CSV file, whatever its separator and line ends. */
 export function readDelimited(content, countHeadings) {
 	const text = content.replace(/\r\n?/g, '\n').trimEnd();

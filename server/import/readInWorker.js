@@ -1,36 +1,34 @@
-import { once } from 'node:events';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { on } from 'node:events';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 
 import { Refusal, tooLarge } from '../errors.js';
 
-const CAPS = { megabytes: 1024, seconds: 90 };
-const CAP_REACHED = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
+const WORKER_LIMITS = { megabytes: 1024, seconds: 90 };
+const LIMIT_ERROR_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
-async function askWorker(workerData, { megabytes, seconds }) {
-	const worker = new Worker(new URL('worker.js', import.meta.url), {
-		workerData,
-		resourceLimits: { maxOldGenerationSizeMb: megabytes },
-	});
-	try {
-		const [answer] = await once(worker, 'message', { signal: AbortSignal.timeout(seconds * 1000) });
-		return answer;
-	} catch (error) {
-		throw CAP_REACHED.includes(error.code) ? tooLarge('file_too_heavy') : error;
-	} finally {
-		// It may still run out of memory while it is being stopped.
-		await worker.on('error', () => {}).terminate();
+async function receiveUpload(worker, signal) {
+	const rows = [];
+	for await (const [{ rowsJson, layout, refusal }] of on(worker, 'message', { signal })) {
+		if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
+		if (layout) return { ...layout, rows };
+		rows.push(...JSON.parse(rowsJson));
+		await yieldToEventLoop();
 	}
 }
 
-/** `readUpload` in a thread of its own, which is stopped at a cap on its memory or time. */
-export async function readInWorker(bytes, kind, context, caps = CAPS) {
-	const { refusal, layout, slices } = await askWorker({ bytes, kind, context }, caps);
-	if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
-	const rows = [];
-	for (const slice of slices) {
-		rows.push(...JSON.parse(slice));
-		await letOthersRun();
+/** Runs `readUpload` in a worker thread. Throws a 413 if it exceeds its heap limit or timeout. */
+export async function readInWorker(bytes, kind, context, { megabytes, seconds } = WORKER_LIMITS) {
+	const worker = new Worker(new URL('worker.js', import.meta.url), {
+		workerData: { bytes, kind, context },
+		resourceLimits: { maxOldGenerationSizeMb: megabytes },
+	});
+	try {
+		return await receiveUpload(worker, AbortSignal.timeout(seconds * 1000));
+	} catch (error) {
+		throw LIMIT_ERROR_CODES.includes(error.code) ? tooLarge('file_too_heavy') : error;
+	} finally {
+		// The worker can still run out of memory while it terminates.
+		await worker.on('error', () => {}).terminate();
 	}
-	return { ...layout, rows };
 }

@@ -3,6 +3,7 @@ import { checkRowCount, excerpt, isFilled } from './bounds.js';
 import { RowProblem } from './cells.js';
 import { KINDS } from './kinds.js';
 import { readSheets } from './sheets.js';
+import { slicesOf } from './slices.js';
 import { headerFinder, missingColumn, tableOf } from './table.js';
 import { meansTotal } from './words.js';
 
@@ -28,17 +29,31 @@ function locate(problem, cells, columns) {
 	return { ...problem, column: heading, value: excerpt(cells[source]) };
 }
 
-function readTable(table, readRow, sheet) {
-	return table.rows.flatMap(({ number, cells, overflows, firstText }) => {
+function readRows(rows, { columns, readRow, sheet }) {
+	return rows.flatMap(({ number, cells, overflows, firstText }) => {
 		try {
 			if (overflows) throw new RowProblem('extra_cells');
 			return { sheet, number, ...readRow(cells) };
 		} catch (problem) {
 			if (!(problem instanceof RowProblem)) throw problem;
 			if (meansTotal(excerpt(firstText))) return [];
-			return { sheet, number, problem: locate(problem, cells, table.columns) };
+			return { sheet, number, problem: locate(problem, cells, columns) };
 		}
 	});
+}
+
+function* readRowBatches(tables, kind, context) {
+	let rowCount = 0;
+	for (const table of tables) {
+		const readRow = kind.reader(context, table);
+		const sheet = tables.length > 1 ? table.name : undefined;
+		for (const slice of slicesOf(table.rows)) {
+			const rows = readRows(slice, { columns: table.columns, readRow, sheet });
+			rowCount += rows.length;
+			yield rows;
+		}
+	}
+	if (rowCount === 0) throw invalid('file_empty');
 }
 
 /** Every visible sheet that has the needed columns. If none has, the nearest one's lack is named. */
@@ -59,8 +74,9 @@ function listsAmong(sheets, findHeader) {
  * Reads a file as a kind of list, without the database.
  *
  * @param {object} context `{ rules, villages, registeredOn }`
- * @returns how its `sheets` were read, the names of `otherSheets`, and its `rows`, each with a
- *   `number` and either clean records or a `problem`. Rows name their `sheet` if there are several.
+ * @returns how its `sheets` were read, the names of `otherSheets`, and `rowBatches`, a lazy
+ *   iterator of row arrays. A row has a `number`, either clean records or a `problem`, and its
+ *   `sheet` if there are several.
  */
 export async function readUpload(bytes, kindName, context) {
 	const kind = KINDS[kindName];
@@ -69,15 +85,10 @@ export async function readUpload(bytes, kindName, context) {
 	const tables = listsAmong(sheets, findHeader);
 	checkRowCount(tables.reduce((sum, table) => sum + table.rows.length, 0));
 
-	const rows = tables.flatMap((table) =>
-		readTable(table, kind.reader(context, table), tables.length > 1 ? table.name : undefined),
-	);
-	if (rows.length === 0) throw invalid('file_empty');
-
 	const readNames = tables.map(({ name }) => name);
 	return {
 		sheets: tables.map(({ name, headerRow, columns }) => ({ name, headerRow, columns })),
 		otherSheets: sheets.map(({ name }) => name).filter((name) => !readNames.includes(name)),
-		rows,
+		rowBatches: readRowBatches(tables, kind, context),
 	};
 }

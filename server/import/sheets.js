@@ -2,7 +2,8 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 
 import { invalid, Refusal } from '../errors.js';
-import { readDelimited } from './delimited.js';
+import { checkRowCount, HEADER_SEARCH_ROWS } from './bounds.js';
+import { estimateRowCount, readDelimited } from './delimited.js';
 import { unpack } from './unpack.js';
 import { readWorkbook } from './workbook.js';
 
@@ -17,6 +18,8 @@ async function readByContent(bytes, countHeadings) {
 	if (signature === XLSX_SIGNATURE) return readWorkbook(await unpack(bytes));
 	if (signature === XLS_SIGNATURE) return readWorkbook(bytes);
 	if (PDF_OR_PHOTO.test(signature)) throw invalid('file_unreadable');
+	// Charset detection takes seconds on a large file, so the row limit is checked first.
+	checkRowCount(estimateRowCount(bytes) - HEADER_SEARCH_ROWS);
 	const text = iconv.decode(bytes, chardet.detect(bytes));
 	return MARKUP.test(text) ? readWorkbook(text) : [readDelimited(text, countHeadings)];
 }
