@@ -65,7 +65,7 @@ const valuesSchema = (toolCode, rules) =>
 			error: ({ code }) => (code === 'unrecognized_keys' ? 'unknown_question' : 'required'),
 		})
 		.transform(withoutBlanks)
-		.refine((values) => Object.keys(values).length > 0, 'no_answers');
+		.refine((values) => rules.allowEmptyValues || Object.keys(values).length > 0, 'no_answers');
 
 export const entry = {
 	name: 'entry',

@@ -8,7 +8,7 @@ export const household = {
 		category: field.option('categories'),
 		phone: field.optional(field.phone()),
 		landAcres: field.decimal(0, LIMITS.landAcres, 'land_range'),
-		hamlet: field.optional(field.name()),
+		hamlet: field.optional(field.shortText()),
 		lat: field.optional(field.latitude()),
 		lng: field.optional(field.longitude()),
 		registeredOn: field.date(),

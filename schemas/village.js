@@ -4,7 +4,7 @@ import { searchKey } from '../lib/text.js';
 import * as field from './fields.js';
 
 export const villageSchema = z.object(
-	field.shapeOf({ name: field.name(), block: field.name(), district: field.name() }),
+	field.shapeOf({ name: field.name(), block: field.shortText(), district: field.shortText() }),
 	'invalid_value',
 );
 

@@ -172,3 +172,13 @@ test('the active template is always an unretired one of this project', async () 
 		await assertRefused(activate(id), 400, 'template_unavailable');
 	}
 });
+
+test('a block and a district can be one character', async () => {
+	const { admin } = await server.newProject();
+	const village = await admin.ok('POST', '/admin/villages', {
+		name: 'Bardih',
+		block: 'B',
+		district: 'D',
+	});
+	assert.deepEqual([village.block, village.district], ['B', 'D']);
+});

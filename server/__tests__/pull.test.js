@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { aChange, aHousehold } from '../../dev/records.js';
+import { pull } from '../services/pull.js';
+import { identify } from '../services/signIns.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -63,6 +65,20 @@ test('set-up comes again only when it changed', async () => {
 	await amend('village', villages[0].id, { name: 'Naya Rampur' });
 	const { records } = await worker.pull({ since: cursor });
 	assert.deepEqual([Object.keys(records), records.village[0].name], [['village'], 'Naya Rampur']);
+});
+
+test('a village created between authentication and the pull is not skipped', async () => {
+	const { admin, villages } = await server.newProject();
+	const query = { villages: villages[0].id };
+	const { cursor } = await admin.pullAll(query);
+	const caller = await identify(server.deps, admin.token);
+	const created = await admin.ok('POST', '/admin/villages', {
+		name: 'Bardih',
+		block: 'Sadar',
+		district: 'Gumla',
+	});
+	const { records } = JSON.parse(await pull(server.deps, caller, { ...query, since: cursor }));
+	assert.deepEqual(idsOf(records.village), idsOf([...villages, created]));
 });
 
 test('a household that moved away and back is not removed', async () => {

@@ -93,7 +93,6 @@ const BROKEN = [
 	['entry for a group', { reviewState: 'approved' }, 'reviewState', 'review_state'],
 	['entry for a technician', { values: { trade: 'unlisted' } }, 'values.trade', 'unknown_option'],
 	['entry for a household', { values: { unasked: true } }, 'values', 'unknown_question'],
-	['entry for a household', { values: { kitchen_garden: null } }, 'values', 'no_answers'],
 	['session', { presentMemberIds: [] }, 'presentMemberIds', 'no_attendees'],
 	['session', { groupId: household.id }, 'groupId', 'missing_reference'],
 	['meeting', { menCount: 5001 }, 'menCount', 'count_range'],
@@ -133,6 +132,15 @@ test('accepts values at the edge of each limit', async () => {
 		[land.stored.landAcres, born.stored.birthYear, money.stored.values],
 		[500, 1920, values],
 	);
+});
+
+test('accepts a program household entry with no answers', async () => {
+	const fields = { month: '2025-09', values: { kitchen_garden: null } };
+	assert.deepEqual((await roundTrip('entry for a household', fields)).stored.values, {});
+});
+
+test('accepts a hamlet of one character', async () => {
+	assert.equal((await roundTrip('household', { hamlet: '4' })).stored.hamlet, '4');
 });
 
 test('stores numbers and phones the same however they were typed', async () => {

@@ -30,14 +30,20 @@ const RECORDS = listsWhere(ENTITY_NAMES, IN_SPAN);
 export const readChangedRecords = async (db, span) =>
 	(await db.query(RECORDS, paramsOf(span))).rows;
 
+// Read from the pull's snapshot, because `caller.villageIds` can predate a village that it contains.
+const VISIBLE_VILLAGES = `
+	SELECT villages.* FROM villages JOIN users ON users.id = $3
+	WHERE villages.project_id = $1 AND (role = 'admin' OR villages.id = ANY (village_ids))`;
+
 const SETUP = [
 	listsWhere(['project'], 'id = $1 AND seq > $2'),
 	listsWhere(['indicator', 'template'], 'project_id = $1 AND seq > $2'),
 	asJsonList(
 		'village',
-		`SELECT ${TABLES.village.selectList} FROM villages WHERE id = ANY ($4) AND (
-			EXISTS (SELECT FROM villages WHERE id = ANY ($4) AND seq > $2)
-			OR EXISTS (SELECT FROM users WHERE id = $3 AND seq > $2))`,
+		`WITH visible AS (${VISIBLE_VILLAGES})
+		SELECT ${TABLES.village.selectList} FROM visible
+		WHERE EXISTS (SELECT FROM visible WHERE seq > $2)
+			OR EXISTS (SELECT FROM users WHERE id = $3 AND seq > $2)`,
 	),
 	`SELECT 'user', json_agg(CASE id
 		WHEN $3 THEN json_build_object('id', id, 'name', name, 'role', role, 'villageIds', village_ids)
@@ -46,5 +52,5 @@ const SETUP = [
 ].join(' UNION ALL ');
 
 /** The project's set-up that changed after a counter, in the same shape. Villages come whole. */
-export const readChangedSetup = async (db, { project, user, villageIds }, after) =>
-	(await db.query(SETUP, [project.id, after, user.id, villageIds])).rows;
+export const readChangedSetup = async (db, { project, user }, after) =>
+	(await db.query(SETUP, [project.id, after, user.id])).rows;
