@@ -7,7 +7,6 @@ import { aUser, canSignIn } from '../server/__tests__/support/signIns.js';
 import { createSmtpMailer } from '../server/mailer.js';
 import { test as base, expect } from './support/fixtures.js';
 import { importFile } from './support/importing.js';
-import { inHand } from './support/inHand.js';
 
 const HOUSEHOLDS = 'server/__tests__/fixtures/import/households-clean.csv';
 
@@ -24,8 +23,8 @@ const test = base.extend({
 });
 
 async function openAdmin(openPhone, person, options) {
-	const phone = inHand(await openPhone(person, options));
-	await phone.tap('home.admin');
+	const phone = await openPhone(person, options);
+	await phone.pressButton(phone.t('home.admin'));
 	return phone;
 }
 
@@ -56,101 +55,104 @@ test('a project goes from create-project through villages, an invitation and an 
 	const founder = aUser({ name: 'Farah Ansari', password: 'the first password' });
 	const invited = aUser({ password: 'one of her own' });
 	await runCreateProject(server, founder);
-	const office = await openAdmin(openPhone, founder);
+	const adminPhone = await openAdmin(openPhone, founder);
 
-	await office.tap('admin.villages.title');
-	await office.sees('admin.villages.emptyTitle');
+	await adminPhone.pressButton('Villages');
+	await adminPhone.expectText('No villages yet');
 	for (const name of ['Rampur', 'Sonpur']) {
-		await office.tap('admin.villages.add');
-		await office.type('records.field.name', name);
-		await office.type('admin.villages.block', 'Sadar');
-		await office.type('admin.villages.district', 'Gumla');
-		await office.tap('forms.save');
-		await expect(office.row(name)).toContainText('Sadar · Gumla');
+		await adminPhone.pressButton('New village');
+		await adminPhone.getTextbox('Name').fill(name);
+		await adminPhone.getTextbox('Block').fill('Sadar');
+		await adminPhone.getTextbox('District').fill('Gumla');
+		await adminPhone.pressButton('Save');
+		await expect(adminPhone.getRow(name)).toContainText('Sadar · Gumla');
 	}
-	await office.back();
+	await adminPhone.pressButton('Back');
 
-	await office.tap('admin.users.title');
-	await office.tap('admin.users.add');
-	await office.type('records.field.name', invited.name);
-	await office.type('auth.email', invited.email);
-	await office.page.getByRole('checkbox', { name: 'Rampur' }).click();
-	await office.audit();
-	await office.tap('forms.save');
+	await adminPhone.pressButton('Users');
+	await adminPhone.pressButton('New user');
+	await adminPhone.getTextbox('Name').fill(invited.name);
+	await adminPhone.getTextbox('E-mail').fill(invited.email);
+	await adminPhone.page.getByRole('checkbox', { name: 'Rampur' }).click();
+	await adminPhone.audit();
+	await adminPhone.pressButton('Save');
 	// The list takes village names from this phone's set-up, so that has followed.
-	await expect(office.row(invited.name)).toContainText('Field worker · Rampur');
-	await office.back();
+	await expect(adminPhone.getRow(invited.name)).toContainText('Field worker · Rampur');
+	await adminPhone.pressButton('Back');
 
-	await office.tap('admin.import.title');
-	await importFile(office, 'households', HOUSEHOLDS);
-	await office.back();
+	await adminPhone.pressButton('Import');
+	await importFile(adminPhone, 'households', HOUSEHOLDS);
+	await adminPhone.pressButton('Back');
 
-	const field = inHand(await openPhone(null, { language: 'hi' }));
-	expect(smtp.mails[0].text).toContain(field.t('auth.setPassword'));
-	await field.find('link', 'auth.setPassword').click();
-	await field.type('auth.email', smtp.mails[0].to);
-	await field.type('account.code', codeIn(smtp.mails[0]));
-	await field.type('account.newPassword', invited.password);
-	await field.tap('account.setAndSignIn');
-	await field.find('tab', 'common.tabs.households').click();
-	await expect(field.row('Sita Devi').first()).toContainText('Rampur');
-	await expect(field.row('Sonpur')).toHaveCount(0);
+	const workerPhone = await openPhone(null, { language: 'hi' });
+	const { t } = workerPhone;
+	expect(smtp.mails[0].text).toContain(t('auth.setPassword'));
+	await workerPhone.getControl('link', t('auth.setPassword')).click();
+	await workerPhone.fillFields({
+		[t('auth.email')]: smtp.mails[0].to,
+		[t('account.code')]: codeIn(smtp.mails[0]),
+		[t('account.newPassword')]: invited.password,
+	});
+	await workerPhone.pressButton(t('account.setAndSignIn'));
+	await workerPhone.openTab('households');
+	await expect(workerPhone.getRow('Sita Devi').first()).toContainText('Rampur');
+	await expect(workerPhone.getRow('Sonpur')).toHaveCount(0);
 
-	await office.tap('admin.clone.title');
-	await office.type('admin.project.name', 'Second phase');
-	await office.tap('admin.clone.action');
-	await office.tap('account.projects.switch');
-	await expect(office.page.getByText('Now in Second phase')).toBeVisible();
-	await office.tap('home.admin');
-	await office.tap('admin.villages.title');
-	await office.sees('admin.villages.emptyTitle');
-	await office.back();
-	await office.tap('admin.templates.title');
-	await expect(office.row('Progress by month')).toContainText('Active');
+	await adminPhone.pressButton('Clone project');
+	await adminPhone.getTextbox('Project name').fill('Second phase');
+	await adminPhone.pressButton('Create project');
+	await adminPhone.openRow('Switch to this project');
+	await expect(adminPhone.page.getByText('Now in Second phase')).toBeVisible();
+	await adminPhone.pressButton('Admin');
+	await adminPhone.pressButton('Villages');
+	await adminPhone.expectText('No villages yet');
+	await adminPhone.pressButton('Back');
+	await adminPhone.pressButton('Report templates');
+	await expect(adminPhone.getRow('Progress by month')).toContainText('Active');
 });
 
 test('a new question, template and option are set up with no code typed', async ({
 	project: { admin, worker },
 	openPhone,
 }) => {
-	const office = await openAdmin(openPhone, admin);
+	const adminPhone = await openAdmin(openPhone, admin);
 	const formulaFor = (code) => `count(latest(program_household), cooking_fuel == '${code}')`;
-	await office.tap('admin.indicators.title');
-	await office.tap('admin.indicators.add');
-	await office.type('admin.nameInEnglish', 'Cooking fuel');
-	await office.find('radio', 'admin.question.types.choice').click();
-	await office.type('admin.question.english', 'What do they cook on?');
-	await office.tap('admin.options.add');
+	await adminPhone.pressButton('Indicators');
+	await adminPhone.pressButton('New indicator');
+	await adminPhone.getTextbox('Name in English').fill('Cooking fuel');
+	await adminPhone.selectRadio('Choice');
+	await adminPhone.getTextbox('Question in English').fill('What do they cook on?');
+	await adminPhone.pressButton('Add an option');
 	for (const [index, label] of ['Coal', 'Gas', 'Fire wood'].entries()) {
-		await office.type('admin.options.english', label, { number: index + 1 });
+		await adminPhone.getTextbox(`Option ${index + 1} in English`).fill(label);
 	}
-	await office.find('button', 'admin.options.remove').first().click();
-	await office.type('admin.indicators.formula', formulaFor('coal'));
-	await office.tap('forms.save');
-	await expect(office.page.getByRole('alert')).toContainText('coal');
-	await office.audit();
-	await office.find('button', 'common.close').click();
-	await office.tap('common.cancel');
-	await office.type('admin.indicators.formula', formulaFor('gas'));
-	await office.tap('forms.save');
-	await office.back();
+	await adminPhone.getButton('Remove').first().click();
+	await adminPhone.getTextbox('Formula').fill(formulaFor('coal'));
+	await adminPhone.pressButton('Save');
+	await expect(adminPhone.page.getByRole('alert')).toContainText('coal');
+	await adminPhone.audit();
+	await adminPhone.pressButton('Close');
+	await adminPhone.pressButton('Cancel');
+	await adminPhone.getTextbox('Formula').fill(formulaFor('gas'));
+	await adminPhone.pressButton('Save');
+	await adminPhone.pressButton('Back');
 
-	await office.tap('admin.templates.title');
-	await office.tap('admin.templates.add');
-	await office.type('admin.nameInEnglish', 'Clean kitchens');
-	await office.page.getByRole('checkbox', { name: 'Cooking fuel' }).click();
-	await office.tap('forms.save');
-	await office.pickFromMenu('Clean kitchens', 'admin.templates.activate');
-	await expect(office.row('Clean kitchens')).toContainText('Active');
-	await office.back();
+	await adminPhone.pressButton('Report templates');
+	await adminPhone.pressButton('New template');
+	await adminPhone.getTextbox('Name in English').fill('Clean kitchens');
+	await adminPhone.page.getByRole('checkbox', { name: 'Cooking fuel' }).click();
+	await adminPhone.pressButton('Save');
+	await adminPhone.selectMenuItem('Options for Clean kitchens', 'Make active');
+	await expect(adminPhone.getRow('Clean kitchens')).toContainText('Active');
+	await adminPhone.pressButton('Back');
 
-	await office.tap('admin.lists.title');
-	await office.tap('admin.lists.names.grades');
-	await office.find('checkbox', 'admin.options.hide').last().click();
-	await office.tap('admin.options.add');
-	await office.type('admin.options.english', 'Not graded', { number: 5 });
-	await office.tap('forms.save');
-	await office.back();
+	await adminPhone.pressButton('Pick lists');
+	await adminPhone.openRow('Collective grades');
+	await adminPhone.getControl('checkbox', 'Hide from forms').last().click();
+	await adminPhone.pressButton('Add an option');
+	await adminPhone.getTextbox('Option 5 in English').fill('Not graded');
+	await adminPhone.pressButton('Save');
+	await adminPhone.pressButton('Back');
 
 	const {
 		project: [{ settings }],
@@ -178,19 +180,23 @@ test("a user is given one of 500 villages without undoing a colleague's edit, an
 		admin,
 		Array.from({ length: 500 }, (_, index) => `Toli ${index + 1}`),
 	);
-	const office = await openAdmin(openPhone, admin, { language: 'hi', colorScheme: 'dark' });
-	await office.tap('admin.users.title');
-	await office.row('Anita Toppo').click();
-	await office.page.getByRole('group').getByRole('searchbox').fill('toli ४३२');
-	await office.page.getByRole('checkbox', { name: 'Toli 432' }).click();
+	const adminPhone = await openAdmin(openPhone, admin, { language: 'hi', colorScheme: 'dark' });
+	const { t } = adminPhone;
+	await adminPhone.pressButton(t('admin.users.title'));
+	await adminPhone.openRow('Anita Toppo');
+	await adminPhone.page.getByRole('group').getByRole('searchbox').fill('toli ४३२');
+	await adminPhone.page.getByRole('checkbox', { name: 'Toli 432' }).click();
 	await admin.ok('PATCH', `/admin/users/${worker.user.id}`, { name: 'Anita Kujur' });
-	await office.tap('forms.save');
-	await expect(office.row('Anita Kujur')).toContainText('Rampur, Toli 432');
+	await adminPhone.pressButton(t('forms.save'));
+	await expect(adminPhone.getRow('Anita Kujur')).toContainText('Rampur, Toli 432');
 
-	await office.pickFromMenu('Anita Kujur', 'admin.users.retire');
-	await office.tap('admin.users.retire');
-	await expect(office.row('Anita Kujur')).toContainText(office.t('admin.users.retired'));
-	await office.audit();
+	await adminPhone.selectMenuItem(
+		t('common.optionsFor', { name: 'Anita Kujur' }),
+		t('admin.users.retire'),
+	);
+	await adminPhone.pressButton(t('admin.users.retire'));
+	await expect(adminPhone.getRow('Anita Kujur')).toContainText(t('admin.users.retired'));
+	await adminPhone.audit();
 	expect(await canSignIn(server, worker)).toBe(false);
 });
 
@@ -202,35 +208,35 @@ test('with the relay down, the administrator is told, and sets a password that t
 }) => {
 	await smtp.stop();
 	const person = aUser({ password: 'from the office' });
-	const office = await openAdmin(openPhone, admin);
-	await office.tap('admin.users.title');
-	await office.tap('admin.users.add');
-	await office.type('records.field.name', person.name);
-	await office.type('auth.email', person.email);
-	await office.tap('forms.save');
-	await office.sees('errors.mail_failed');
-	await office.tap('common.close');
-	await office.tap('admin.users.invited');
-	await office.type('account.newPassword', person.password);
-	await office.tap('forms.save');
-	await expect(office.row(person.name)).not.toContainText(office.t('admin.users.invited'));
+	const adminPhone = await openAdmin(openPhone, admin);
+	await adminPhone.pressButton('Users');
+	await adminPhone.pressButton('New user');
+	await adminPhone.getTextbox('Name').fill(person.name);
+	await adminPhone.getTextbox('E-mail').fill(person.email);
+	await adminPhone.pressButton('Save');
+	await adminPhone.expectText(adminPhone.t('errors.mail_failed'));
+	await adminPhone.getControl('button', 'Close', adminPhone.page.getByRole('alertdialog')).click();
+	await adminPhone.openRow('No password yet');
+	await adminPhone.getTextbox('New password').fill(person.password);
+	await adminPhone.pressButton('Save');
+	await expect(adminPhone.getRow(person.name)).not.toContainText('No password yet');
 
-	const field = inHand(await openPhone(person));
-	await field.find('tab', 'common.tabs.more').click();
-	await field.tap('more.password');
-	await field.type('account.currentPassword', person.password);
-	await field.type('account.newPassword', 'one of her own');
-	await field.tap('forms.save');
-	await field.sees('account.passwordSaved');
+	const workerPhone = await openPhone(person);
+	await workerPhone.openTab('more');
+	await workerPhone.pressButton('Change password');
+	await workerPhone.getTextbox('Current password').fill(person.password);
+	await workerPhone.getTextbox('New password').fill('one of her own');
+	await workerPhone.pressButton('Save');
+	await workerPhone.expectText('Password saved');
 	expect(await canSignIn(server, { ...person, password: 'one of her own' })).toBe(true);
 });
 
 test('a form that could not load opens after one retry', async ({ project, openPhone }) => {
-	const office = inHand(await openPhone(project.admin));
-	await office.blockApi();
-	await office.page.goto('/admin/edit/user');
-	await office.sees('common.offline.title');
-	await office.unblockApi();
-	await office.tap('common.retry');
-	await expect(office.page.getByRole('checkbox', { name: 'Sonpur' })).toBeVisible();
+	const adminPhone = await openPhone(project.admin);
+	await adminPhone.blockApi();
+	await adminPhone.page.goto('/admin/edit/user');
+	await adminPhone.expectText('This needs a connection');
+	await adminPhone.unblockApi();
+	await adminPhone.pressButton('Try again');
+	await expect(adminPhone.page.getByRole('checkbox', { name: 'Sonpur' })).toBeVisible();
 });

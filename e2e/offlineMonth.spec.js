@@ -1,7 +1,6 @@
 import { recentMonths } from '../dev/seed/index.js';
-import { expectTitle, fillFigures, rowOf, saveAndNext } from './support/entries.js';
 import { expect, test } from './support/fixtures.js';
-import { buttonOf, fillCollective, fillHousehold, saveForm } from './support/registers.js';
+import { fillCollective, fillHousehold, fillRecordFields, saveForm } from './support/forms.js';
 
 const [MONTH] = recentMonths(Date, 1).months;
 const YEAR = Number(MONTH.slice(0, 4));
@@ -10,47 +9,43 @@ const daughter = (name, age) => ({ name, age, relation: 'child', sex: 'f' });
 const FAMILIES = [
 	{
 		headName: 'Asha Oraon',
-		number: '+91 90000 00001',
-		land: '२.५',
+		phone: '+91 90000 00001',
+		landAcres: '२.५',
 		head: { isTechnician: true },
-		others: [daughter('Bina Oraon', 21), daughter('Champa Oraon', 19)],
+		otherMembers: [daughter('Bina Oraon', 21), daughter('Champa Oraon', 19)],
 	},
-	{ headName: 'Dulari Munda', land: '0', others: [daughter('Etwari Munda', 20)] },
+	{ headName: 'Dulari Munda', landAcres: '0', otherMembers: [daughter('Etwari Munda', 20)] },
 ];
-const NAMES = FAMILIES.flatMap(({ headName, others }) => [
+const NAMES = FAMILIES.flatMap(({ headName, otherMembers }) => [
 	headName,
-	...others.map(({ name }) => name),
+	...otherMembers.map(({ name }) => name),
 ]);
 
-const pick = ({ page }, name, scope = page) =>
-	scope.getByRole('radio', { name, exact: true }).click();
-const openTab = ({ page }, name) => page.getByRole('tab', { name }).click();
-
 async function register(phone) {
-	await openTab(phone, 'Households');
+	await phone.openTab('households');
 	for (const family of FAMILIES) {
-		await buttonOf(phone, 'households.new').click();
+		await phone.pressButton('New household');
 		await fillHousehold(phone, family);
 		await saveForm(phone);
 	}
-	await openTab(phone, 'Collectives');
-	await buttonOf(phone, 'collectives.new').click();
+	await phone.openTab('collectives');
+	await phone.pressButton('New collective');
 	await fillCollective(phone, { name: 'उजाला समूह', memberNames: NAMES });
 	await saveForm(phone);
-	await openTab(phone, 'Home');
+	await phone.openTab('index');
 }
 
 /** Goes from Home through a tool's whole round and back. `visits` is `{ name: fill() }`. */
 async function doRound(phone, tool, visits) {
-	await rowOf(phone, tool).click();
-	await rowOf(phone, Object.keys(visits)[0]).click();
+	await phone.openRow(tool);
+	await phone.openRow(Object.keys(visits)[0]);
 	for (const [name, fill] of Object.entries(visits)) {
-		await expectTitle(phone, name);
+		await phone.expectHeading(name);
 		await fill();
-		await saveAndNext(phone);
+		await phone.pressButton('Save and next');
 	}
-	await buttonOf(phone, 'common.done').click();
-	await buttonOf(phone, 'common.back').click();
+	await phone.pressButton('Done');
+	await phone.pressButton('Back');
 }
 
 async function enterMonth(phone) {
@@ -58,29 +53,28 @@ async function enterMonth(phone) {
 	const garden = page.getByRole('radiogroup', { name: 'Is a kitchen garden growing?' });
 	await doRound(phone, 'Collective progress', {
 		async 'उजाला समूह'() {
-			await fillFigures(phone, {
+			await fillRecordFields(phone, {
 				meetingsHeld: '४',
 				savingsTotal: '1,25,000.50',
 				loansOutstanding: 0,
 			});
-			await pick(phone, 'B (good)');
+			await phone.selectRadio('B (good)');
 		},
 	});
 	await doRound(phone, 'Program households', {
 		async 'Asha Oraon'() {
-			await pick(phone, 'Yes', garden);
-			await pick(phone, 'Both together');
+			await phone.selectRadio('Yes', garden);
+			await phone.selectRadio('Both together');
 			await page.getByLabel('Income this month (₹)').fill('६५००');
 		},
-		'Dulari Munda': () => pick(phone, 'No', garden),
+		'Dulari Munda': () => phone.selectRadio('No', garden),
 	});
 	await doRound(phone, 'Technicians and entrepreneurs', {
 		async 'Asha Oraon'() {
-			await pick(phone, 'Active');
-			await rowOf(phone, 'Trade').click();
-			await pick(phone, 'Solar repair');
-			await pick(phone, 'Under ₹2,000');
-			await fillFigures(phone, { trainingsDone: 2 });
+			await phone.selectRadio('Active');
+			await phone.selectDropdownOption('Trade', 'Solar repair');
+			await phone.selectRadio('Under ₹2,000');
+			await fillRecordFields(phone, { trainingsDone: 2 });
 		},
 	});
 }

@@ -8,14 +8,8 @@ import { monthLabel } from '../server/services/reportColumns.js';
 import { expect, test } from './support/fixtures.js';
 import { approveOnScreen } from './support/review.js';
 
-const press = (page, name) => page.getByRole('button', { name }).click();
 const figureOf = (page, name) => page.getByRole('group', { name });
 const columnsOf = (page) => page.getByRole('heading', { level: 3 });
-
-async function choose(page, picker, option) {
-	await press(page, `${picker}:`);
-	await page.getByRole('radio', { name: option }).click();
-}
 
 async function setTarget({ admin, amend }, wanted, target) {
 	const { records } = await admin.pull();
@@ -41,13 +35,13 @@ test('Acceptance 7: Approval feeds dashboards', async ({ openPhone, project }) =
 	);
 	const phone = await openPhone(project.supervisor);
 	const { page } = phone;
-	await press(page, 'Dashboards');
+	await phone.pressButton('Dashboards');
 	await expect(page.getByText('No data for this period')).toBeVisible();
-	await press(page, 'Back');
+	await phone.pressButton('Back');
 
 	await approveOnScreen(phone, issues);
-	await page.getByRole('tab', { name: 'Home' }).click();
-	await press(page, 'Dashboards');
+	await phone.openTab('index');
+	await phone.pressButton('Dashboards');
 	await expect(await scrollToCard(page, 'Women attendance share')).toHaveText(
 		/^Women attendance share60%/,
 	);
@@ -67,13 +61,16 @@ test('Acceptance 10: Report export', async ({ openPhone, project }) => {
 
 	const phone = await openPhone(project.supervisor);
 	const { page } = phone;
-	await press(page, 'Reports');
+	await phone.pressButton('Reports');
 	await expect(columnsOf(page)).toHaveText([first, second]);
 	await expect(figureOf(page, 'Total savings')).toContainText('₹1,10,000₹1,25,000');
 	await expect(page.getByText('Left out, with no approved activity')).toBeVisible();
 	await phone.audit();
 
-	const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export')]);
+	const [download] = await Promise.all([
+		page.waitForEvent('download'),
+		phone.pressButton('Export'),
+	]);
 	expect(download.suggestedFilename()).toMatch(/^Progress-by-month-[\d-]+\.zip$/);
 	const files = await unzip(await buffer(await download.createReadStream()));
 	const savingsIn = (name) => csvRows(files[name]).find(({ Code }) => Code === 'total_savings');
@@ -84,7 +81,7 @@ test('Acceptance 10: Report export', async ({ openPhone, project }) => {
 		'Progress (%)': '25',
 	});
 
-	await choose(page, 'Template', 'Collectives by type');
+	await phone.selectDropdownOption('Template', 'Collectives by type');
 	await expect(figureOf(page, 'Total savings')).toContainText('₹1,25,000––');
 	await page.getByRole('radio', { name: 'Summary' }).click();
 	await expect(figureOf(page, 'Total savings')).toContainText(
@@ -94,7 +91,7 @@ test('Acceptance 10: Report export', async ({ openPhone, project }) => {
 
 test('Acceptance 12: Empty start', async ({ openPhone, project }) => {
 	const phone = await openPhone(project.admin);
-	await press(phone.page, 'Dashboards');
+	await phone.pressButton('Dashboards');
 	await expect(phone.page.getByText('No data for this period')).toBeVisible();
 	await phone.audit();
 });
@@ -115,9 +112,9 @@ test('figures in Hindi follow the filters, outlive a reload and wait for a conne
 	const phone = await openPhone(project.admin, { language: 'hi' });
 	const { page, t } = phone;
 	const households = figureOf(page, 'दर्ज परिवार');
-	await press(page, t('reports.dashboards'));
+	await phone.pressButton(t('reports.dashboards'));
 	await expect(households).toContainText('3परिवारलक्ष्य (4) का 75%');
-	await choose(page, t('records.field.villageId'), 'Sonpur');
+	await phone.selectDropdownOption(t('records.field.villageId'), 'Sonpur');
 	await expect(page).toHaveURL(new RegExp(sonpur));
 	await page.reload();
 	await expect(households).toContainText('पूरी परियोजना के लक्ष्य (4) का 50%');
@@ -125,19 +122,19 @@ test('figures in Hindi follow the filters, outlive a reload and wait for a conne
 	await phone.audit();
 
 	await phone.goOffline();
-	await choose(page, t('reports.period'), t('reports.periods.month'));
+	await phone.selectDropdownOption(t('reports.period'), t('reports.periods.month'));
 	await expect(page.getByText(t('common.offline.title'))).toBeVisible();
 	await phone.goOnline();
 	await expect(households).toBeVisible();
 
 	await page.goto('/reports');
 	await expect(columnsOf(page)).toHaveCount(3);
-	await press(page, t('reports.laterColumns'));
+	await phone.pressButton(t('reports.laterColumns'));
 	await expect(columnsOf(page)).toHaveCount(1);
 	await expect(figureOf(page, 'महिला-पुरुष बैठकें')).toHaveText('महिला-पुरुष बैठकें2');
 
-	await choose(page, t('reports.period'), t('reports.periods.range'));
-	await press(page, `${t('reports.ends.first')}:`);
+	await phone.selectDropdownOption(t('reports.period'), t('reports.periods.range'));
+	await phone.pressButton(new RegExp(`^${t('reports.ends.first')}:`));
 	await page.getByRole('dialog').getByRole('radio').nth(1).click();
 	await expect(columnsOf(page)).toHaveCount(2);
 });

@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import { resources } from '../../locales/index.js';
 import { auditScreen } from './audit.js';
 import { controlConnection } from './connection.js';
+import { createControls } from './controls.js';
 import { takeScreenshot } from './screenshot.js';
 import { signIn } from './signIn.js';
 
@@ -37,6 +38,7 @@ export async function createPhone(browser, url, { language = 'en', ...options } 
 		t,
 		/** What the app threw and did not catch. */
 		errors,
+		...createControls(page, t),
 		...controlConnection(context, url),
 		/** Opens the app and, given a person's `{ email, password }`, signs in. */
 		async open(person) {
