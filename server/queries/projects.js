@@ -7,8 +7,9 @@ export async function findProject(db, id) {
 
 /** Reads the `{ project, indicators, templates }` that `rulesFor` takes, in one statement. */
 export async function findRuleInputs(db, projectId) {
-	const { rows } = await db.query(
-		`SELECT json_build_object('activeFrom', active_from, 'settings', settings) AS project,
+	const { rows } = await db.query({
+		name: 'find_rule_inputs',
+		text: `SELECT json_build_object('activeFrom', active_from, 'settings', settings) AS project,
 			ARRAY(
 				SELECT json_build_object('code', code, 'status', status, 'question', question)
 				FROM indicators WHERE project_id = $1 AND question IS NOT NULL ORDER BY position
@@ -18,8 +19,8 @@ export async function findRuleInputs(db, projectId) {
 				FROM templates WHERE project_id = $1
 			) AS templates
 		FROM projects WHERE id = $1`,
-		[projectId],
-	);
+		values: [projectId],
+	});
 	return rows[0];
 }
 

@@ -7,8 +7,10 @@ export const insertToken = (db, hash, userId, at) =>
 
 /** Who holds a token used since `usedAfter`. `villageIds` is her scope: all, for an administrator. */
 export async function findCaller(db, hash, usedAfter) {
-	const { rows } = await db.query(
-		`SELECT hash AS "tokenHash", last_used_at AS "lastUsedAt", account_id AS "accountId",
+	// A named statement is planned once per connection. This one runs for every request.
+	const { rows } = await db.query({
+		name: 'find_caller',
+		text: `SELECT hash AS "tokenHash", last_used_at AS "lastUsedAt", account_id AS "accountId",
 			json_build_object('id', u.id, 'name', u.name, 'role', role, 'villageIds', village_ids) AS user,
 			json_build_object(
 				'id', p.id, 'name', p.name, 'activeFrom', active_from, 'settings', settings
@@ -17,8 +19,8 @@ export async function findCaller(db, hash, usedAfter) {
 				ELSE village_ids END AS "villageIds"
 		FROM tokens JOIN users u ON u.id = user_id JOIN projects p ON p.id = u.project_id
 		WHERE hash = $1 AND last_used_at > $2 AND u.status = 'active'`,
-		[hash, usedAfter],
-	);
+		values: [hash, usedAfter],
+	});
 	return rows[0];
 }
 
