@@ -2,26 +2,26 @@ import { z } from 'zod';
 
 import { monthOfDate, monthsBetween } from '../../lib/dates.js';
 import { DEFAULT_PERIOD, namedPeriod, writePeriod } from '../../lib/periods.js';
-import { idSchema, optional } from '../../schemas/fields.js';
+import { idSchema } from '../../schemas/fields.js';
 import { periodSchema } from '../../schemas/period.js';
 import { rulesFor } from '../../schemas/rules.js';
-import { notFound, parseInput } from '../errors.js';
+import { parseInput } from '../errors.js';
 import { ANY_ACTIVITY, checkFormula, evaluateFormulas } from '../formulas/index.js';
 import { listRows } from '../queries/rows.js';
 import { findVillages } from '../queries/villages.js';
+import { allowEmpty, selectVillageIds } from './filters.js';
 
-const orBlank = (schema) => optional({ schema: () => schema }).schema();
-const filtersSchema = z.object({ period: orBlank(periodSchema), village: orBlank(idSchema) });
+const filtersSchema = z.object({ period: allowEmpty(periodSchema), village: allowEmpty(idSchema) });
 
 /**
  * What a caller's `{ period?, village? }` asks about: the `months`, those of her `villages`,
  * whether they are the `wholeProject`, and the project's unretired `indicators` in their order.
  */
-export async function loadView(db, clock, { project, villageIds }, query) {
+export async function loadView(db, clock, caller, query) {
+	const { project } = caller;
 	const filters = parseInput(filtersSchema, query);
-	if (filters.village && !villageIds.includes(filters.village)) throw notFound();
-	const chosen = filters.village ? [filters.village] : villageIds;
-	const { villages, wholeProject } = await findVillages(db, project.id, chosen);
+	const villageIds = selectVillageIds(caller, filters.village);
+	const { villages, wholeProject } = await findVillages(db, project.id, villageIds);
 	const indicators = await listRows(db, 'indicator', project.id);
 	const { today, questions } = rulesFor({ project, indicators, now: clock.now() });
 	const period = filters.period ?? namedPeriod(DEFAULT_PERIOD, monthOfDate(today));

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { unique } from '../../lib/collections.js';
 import { ACTIVITY_TOOLS, TOOL_CODES } from '../../lib/tools.js';
 import { ACTIVITY_NAMES, ENTITY_NAMES } from '../../schemas/entities.js';
 import { idSchema } from '../../schemas/fields.js';
 import { inSnapshot } from '../database.js';
-import { notFound, parseInput } from '../errors.js';
+import { parseInput } from '../errors.js';
 import { listRetired, listWaiting } from '../queries/queue.js';
+import { allowEmpty, selectVillageIds } from './filters.js';
 import { loadRecords } from './records.js';
 import { describeItems } from './reviewItems.js';
 
@@ -15,12 +15,11 @@ export const PAGE_SIZE = 50;
 // A row only counts these, and one page of them could hold thousands of names.
 const MEMBER_LISTS = ['memberIds', 'presentMemberIds'];
 
-const unlessBlank = (schema) => z.preprocess((text) => text || undefined, schema.optional());
-const oneOf = (codes) => unlessBlank(z.enum(codes, 'unknown_option'));
+const oneOf = (codes) => allowEmpty(z.enum(codes, 'unknown_option'));
 
 const pageQuery = z.object({
-	village: unlessBlank(idSchema),
-	after: unlessBlank(
+	village: allowEmpty(idSchema),
+	after: allowEmpty(
 		z
 			.string('bad_page')
 			.regex(/^\d{1,15}$/, 'bad_page')
@@ -30,13 +29,8 @@ const pageQuery = z.object({
 const queueQuery = pageQuery.extend({ entity: oneOf(ACTIVITY_NAMES), tool: oneOf(TOOL_CODES) });
 const retiredQuery = pageQuery.extend({ entity: oneOf(ENTITY_NAMES) });
 
-function villagesOf({ villageIds }, village) {
-	if (village && !villageIds.includes(village)) throw notFound();
-	return village ? [village] : unique(villageIds);
-}
-
 function loadPage({ pool }, caller, list, { village, ...filter }) {
-	const villageIds = villagesOf(caller, village);
+	const villageIds = selectVillageIds(caller, village);
 	return inSnapshot(pool, async (db) => {
 		const rows = await list(db, { ...filter, villageIds, limit: PAGE_SIZE + 1 });
 		const ids = rows.slice(0, PAGE_SIZE).map(({ id }) => id);
