@@ -34,6 +34,15 @@ function authorization(token) {
 }
 
 /**
+ * Whether a request failed by exceeding its timeout. React Native on Android enforces the timeout
+ * but reports it as a network error, so the error code alone is not enough.
+ */
+function isTimeout({ code, config }) {
+	if (TIMEOUT_CODES.includes(code)) return true;
+	return code === 'ERR_NETWORK' && performance.now() - config.startedAt >= config.timeout;
+}
+
+/**
  * An axios instance that signs its requests, times out, and fails only with `ApiError`.
  * `getToken()` returns the token at once. `onUnauthorized()` is called when it has expired.
  */
@@ -42,6 +51,7 @@ export function createClient({ baseUrl, getToken = () => null, onUnauthorized })
 	client.session = { getToken, onUnauthorized };
 	client.interceptors.request.use((request) => {
 		request.headers.set(authorization(getToken()));
+		request.startedAt = performance.now();
 		return request;
 	});
 	client.interceptors.response.use(
@@ -49,11 +59,9 @@ export function createClient({ baseUrl, getToken = () => null, onUnauthorized })
 			checkReply(client, reply);
 			return reply;
 		},
-		({ code, message }) => {
-			throw new ApiError({
-				code: TIMEOUT_CODES.includes(code) ? 'timeout' : 'unreachable',
-				message,
-			});
+		(error) => {
+			const code = isTimeout(error) ? 'timeout' : 'unreachable';
+			throw new ApiError({ code, message: error.message });
 		},
 	);
 	return client;
