@@ -1,7 +1,14 @@
-/**
- * A failure that a screen can explain. `code` is `timeout`, `unreachable`, `bad_reply`,
- * `photo_missing`, `camera_denied`, or `refused` with the server's `status` and `body`.
- */
+/** Every `code` of a `DeviceError`. Each has its message at `errors.<code>` in locales/. */
+export const DEVICE_ERROR_CODES = [
+	'bad_reply',
+	'camera_denied',
+	'photo_missing',
+	'refused',
+	'timeout',
+	'unreachable',
+];
+
+/** A failure that a screen can explain. `refused` carries the server's `status` and `body`. */
 export class DeviceError extends Error {
 	constructor(code, { status, body, cause } = {}) {
 		super(code, { cause });

@@ -1,8 +1,12 @@
 import { startRelease } from './support/releaseEntry';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
+
+import { DEVICE_ERROR_CODES } from '@/device/errors';
+import { resources } from '@/locales';
 
 import { never } from './support/replies';
 
@@ -22,6 +26,11 @@ describe('the release entry', () => {
 		expect(SecureStore.setItemAsync).toHaveBeenCalledWith('token', 'abc');
 		expect(await storage.getAllKeys()).toEqual([]);
 	});
+});
+
+test.each(Object.keys(resources))('every DeviceError code has a message in "%s"', (language) => {
+	const { errors } = resources[language].translation;
+	expect(DEVICE_ERROR_CODES.filter((code) => !errors[code])).toEqual([]);
 });
 
 describe('network', () => {
@@ -51,8 +60,9 @@ describe('location', () => {
 			.mockImplementation(async () => (permission = { status, granted: status === 'granted' }));
 	}
 
-	beforeEach(() => {
+	beforeEach(async () => {
 		jest.useFakeTimers();
+		await AsyncStorage.clear();
 		userWillAnswer('granted');
 		Location.hasServicesEnabledAsync.mockResolvedValue(true);
 		Location.getCurrentPositionAsync.mockResolvedValue({
@@ -72,6 +82,12 @@ describe('location', () => {
 		userWillAnswer('denied');
 		expect([await capture(), await capture()]).toEqual([null, null]);
 		expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+	});
+
+	test('requests the permission again after a one-time grant has expired', async () => {
+		await capture();
+		Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+		expect(await capture()).toMatchObject({ lat: 23.04, lng: 84.54 });
 	});
 
 	test('is null at once when location is switched off', async () => {

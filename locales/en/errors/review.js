@@ -5,4 +5,5 @@ export default {
 	photo_type: 'A photo must be a JPEG, PNG or WebP picture.',
 	bad_page: 'This page of the list was not named by the server.',
 	camera_denied: "The camera is not allowed. Allow it in the phone's settings, or use the gallery.",
+	photo_missing: 'The photo is no longer on this phone.',
 };

@@ -4,6 +4,7 @@ export default {
 	sync_failed: 'Sync stopped unexpectedly. Your records are safe on this phone.',
 	unreachable: 'The server cannot be reached. Check the signal and try again.',
 	timeout: 'The server took too long to answer. Try again.',
+	refused: 'The server did not send the file. Try again.',
 	bad_reply: 'The answer did not come from the server. This Wi-Fi may need a login.',
 	server_error: 'Something went wrong on the server. Try again later.',
 	database_down: 'The server cannot reach its database.',
