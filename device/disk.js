@@ -1,12 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
-// Android empties the cache when space is short, so photos live with the app's documents.
-const photoFolder = () => new Directory(Paths.document, 'photos');
+const PHOTO_DIRECTORY = 'photos';
 
-async function photo(name) {
-	const file = new File(photoFolder(), name);
-	return file.exists ? file : null;
+async function findPhoto(name) {
+	const files = [Paths.document, Paths.cache].map((root) => new File(root, PHOTO_DIRECTORY, name));
+	return files.find((file) => file.exists) ?? null;
+}
+
+async function movePhoto(file, root, name) {
+	const directory = new Directory(root, PHOTO_DIRECTORY);
+	directory.create({ idempotent: true });
+	await file.move(new File(directory, name), { overwrite: true });
 }
 
 /** The phone's files and share sheet. Every file that it gives can be a part of a form. */
@@ -36,11 +41,13 @@ export const disk = {
 
 	share: (file) => Sharing.shareAsync(file.uri),
 
-	async keepPhoto(name, file) {
-		photoFolder().create({ idempotent: true });
-		await file.move(new File(photoFolder(), name), { overwrite: true });
-	},
-	photo,
-	photoUri: async (name) => (await photo(name))?.uri ?? null,
-	removePhoto: async (name) => (await photo(name))?.delete(),
+	/** Stores a photo taken on this phone, which may be the only copy, in the document directory. */
+	keepPhoto: (name, file) => movePhoto(file, Paths.document, name),
+
+	/** Stores a downloaded photo in the cache directory, which Android clears when storage is low. */
+	cachePhoto: (name, file) => movePhoto(file, Paths.cache, name),
+
+	findPhoto,
+	getPhotoUri: async (name) => (await findPhoto(name))?.uri ?? null,
+	removePhoto: async (name) => (await findPhoto(name))?.delete(),
 };

@@ -49,24 +49,22 @@ export function createPhotos(disk) {
 		recover: async () => keep(await ImagePicker.getPendingResultAsync()),
 
 		/** An address that an Image can show, or null if the photo is not on this phone. */
-		uri: disk.photoUri,
+		uri: disk.getPhotoUri,
 
 		remove: disk.removePhoto,
 
 		/** Sends the photo as the form part `photo`. Gives `{ status, body }`. */
 		async upload(name, request) {
-			const photo = await disk.photo(name);
+			const photo = await disk.findPhoto(name);
 			if (!photo) throw new DeviceError('photo_missing');
 			return upload({ photo }, request);
 		},
 
-		/** Brings a photo from the server, keeps it only if it is whole, and gives its address. */
+		/** Downloads a photo into the cache and returns its URI. A partial download is discarded. */
 		async download(name, request) {
-			await disk.keepPhoto(
-				name,
-				await disk.receive(randomUUID(), (write) => download(request, write)),
-			);
-			return disk.photoUri(name);
+			const file = await disk.receive(randomUUID(), (write) => download(request, write));
+			await disk.cachePhoto(name, file);
+			return disk.getPhotoUri(name);
 		},
 	};
 }

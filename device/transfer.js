@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 
 import { DeviceError } from '@/device/errors';
+import { createTruncationDetector } from '@/device/truncation';
 
 const UPLOAD_TIMEOUT_MS = 300_000;
 const SILENCE_TIMEOUT_MS = 120_000;
@@ -57,11 +58,14 @@ export function download({ url, headers, timeout = SILENCE_TIMEOUT_MS }, write) 
 		const response = await fetch(url, { headers, signal }).catch(unreachable);
 		await assertIsFile(response);
 		const reader = response.body.getReader();
+		const detector = createTruncationDetector(response.headers);
 		for (;;) {
 			const { done, value } = await reader.read().catch(unreachable);
-			if (done) return;
+			if (done) break;
 			write(value);
+			detector.addChunk(value);
 			restartTimer();
 		}
+		if (detector.isTruncated()) throw new DeviceError('unreachable');
 	});
 }

@@ -3,7 +3,9 @@ import { createStore, del, get, set } from 'idb-keyval';
 const photos = createStore('gramlekha-photos', 'values');
 
 const open = async (uri) => (await fetch(uri)).blob();
-const photo = async (name) => (await get(name, photos)) ?? null;
+const findPhoto = async (name) => (await get(name, photos)) ?? null;
+const storePhoto = (name, file) =>
+	set(name, new File([file], name, { type: 'image/jpeg' }), photos);
 
 /** device/disk.js for a browser: photos sit in IndexedDB, and a shared file is a download. */
 export const disk = {
@@ -18,10 +20,11 @@ export const disk = {
 		const link = document.createElement('a');
 		Object.assign(link, { href: URL.createObjectURL(file), download: file.name }).click();
 	},
-	keepPhoto: (name, file) => set(name, new File([file], name, { type: 'image/jpeg' }), photos),
-	photo,
-	async photoUri(name) {
-		const file = await photo(name);
+	keepPhoto: storePhoto,
+	cachePhoto: storePhoto,
+	findPhoto,
+	async getPhotoUri(name) {
+		const file = await findPhoto(name);
 		return file && URL.createObjectURL(file);
 	},
 	removePhoto: (name) => del(name, photos),

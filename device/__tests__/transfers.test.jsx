@@ -105,9 +105,23 @@ describe('photos', () => {
 		fetch.mockResolvedValue(reply({ type: 'image/jpeg', chunks: ['half', ' and half'] }));
 		expect(await new File(await photos.download('a.jpg', request)).text()).toBe('half and half');
 	});
+
+	test('a download shorter than its Content-Length is discarded', async () => {
+		const headers = { 'content-length': '13' };
+		fetch.mockResolvedValue(reply({ type: 'image/jpeg', headers, chunks: ['half'] }));
+		await expect(photos.download('b.jpg', request)).rejects.toMatchObject({ code: 'unreachable' });
+		expect(await photos.uri('b.jpg')).toBeNull();
+	});
+
+	test('a downloaded photo is stored in the cache directory', async () => {
+		fetch.mockResolvedValue(reply({ type: 'image/jpeg', chunks: ['picture'] }));
+		await photos.download('c.jpg', request);
+		expect(await photos.uri('c.jpg')).toContain(Paths.cache.uri);
+	});
 });
 
 describe('files', () => {
+	const ZIP_TRAILER = 'PK\x05\x06'.padEnd(22, '\0');
 	const share = (name = 'export.zip') => files.downloadAndShare({ ...request, name });
 	const after = (ms, text) => () => new Promise((resolve) => setTimeout(resolve, ms, text));
 
@@ -123,12 +137,20 @@ describe('files', () => {
 	});
 
 	test('a slow download that keeps moving is shared, under a name that is no path', async () => {
-		fetch.mockResolvedValue(reply({ chunks: [after(100_000, 'PK'), after(100_000, ' zip')] }));
+		const chunks = [after(100_000, 'PK'), after(100_000, ZIP_TRAILER)];
+		fetch.mockResolvedValue(reply({ chunks }));
 		await Promise.all([share('../April/June #1.zip'), jest.advanceTimersByTimeAsync(200_000)]);
 
 		const shared = new File(Paths.cache, '..-April-June-1.zip');
 		expect(Sharing.shareAsync).toHaveBeenCalledWith(shared.uri);
-		expect(await shared.text()).toBe('PK zip');
+		expect(await shared.text()).toBe(`PK${ZIP_TRAILER}`);
+	});
+
+	test('a zip whose trailer spans two chunks is shared', async () => {
+		const chunks = [`PK${ZIP_TRAILER.slice(0, 3)}`, ZIP_TRAILER.slice(3)];
+		fetch.mockResolvedValue(reply({ chunks }));
+		await share();
+		expect(Sharing.shareAsync).toHaveBeenCalledTimes(1);
 	});
 
 	test.each([
@@ -139,6 +161,7 @@ describe('files', () => {
 		],
 		['a Wi-Fi login page', { type: 'text/html', chunks: ['<html>'] }, { code: 'bad_reply' }],
 		['a cut download', { chunks: ['PK', cut] }, { code: 'unreachable' }],
+		['a zip that ends before its trailer', { chunks: ['PK'] }, { code: 'unreachable' }],
 		['a stalled download', { chunks: ['PK', never] }, { code: 'timeout' }],
 	])('%s is reported and never shared', async (_what, answer, expected) => {
 		fetch.mockResolvedValue(reply(answer));

@@ -5,7 +5,7 @@ export const never = () => new Promise(() => {});
 export const cut = () => Promise.reject(new Error('unexpected end of stream'));
 
 /** A reply to `fetch`. Each chunk is text, or a function whose promise gives text. */
-export function reply({ status = 200, type = 'application/zip', chunks }) {
+export function reply({ status = 200, type = 'application/zip', headers, chunks }) {
 	const left = [...chunks];
 	const next = async () => (typeof left[0] === 'function' ? left.shift()() : left.shift());
 	const read = async () =>
@@ -13,7 +13,7 @@ export function reply({ status = 200, type = 'application/zip', chunks }) {
 	return {
 		status,
 		ok: status < 300,
-		headers: new Headers({ 'content-type': type }),
+		headers: new Headers({ 'content-type': type, ...headers }),
 		text: next,
 		body: { getReader: () => ({ read }) },
 	};
