@@ -17,6 +17,7 @@ async function signOut() {
 	const warning = await screen.findByText(/need a signal to sign in again/);
 	const said = warning.props.children;
 	fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+	await screen.findByLabelText('E-mail');
 	return said;
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 
 async function tap(role, name) {
 	const control = await screen.findByRole(role, { name });
@@ -16,3 +17,6 @@ export async function type(label, text) {
 	const input = await screen.findByLabelText(label);
 	await act(async () => fireEvent.changeText(input, text));
 }
+
+/** Presses Android's back button. */
+export const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
