@@ -31,3 +31,16 @@ test('a story outlives a refused camera and a kill behind it, and its photo goes
 	await press('Remove');
 	await waitFor(() => expect(remove.mock.calls).toEqual([['taken.jpg']]));
 });
+
+test('a story reopens with a warning if the photo was lost with the process', async () => {
+	const { device } = await renderApp({ at: '/edit/story' });
+	await type('Title', 'Her own shop');
+	device.photos.pick.mockReturnValueOnce(new Promise(() => {}));
+	await press('Camera');
+	await waitFor(() => expect(device.photos.pick).toHaveBeenCalled());
+	screen.unmount();
+
+	launch(device);
+	expect(await screen.findByText(/No photo was added/)).toBeOnTheScreen();
+	expect(await screen.findByDisplayValue('Her own shop')).toBeOnTheScreen();
+});

@@ -41,6 +41,8 @@ export default {
 		remove: 'Remove photo {{number}}',
 		notArrived: 'This photo has not reached the server yet.',
 		stillAdding: 'Wait for the photo to appear, then save.',
+		noPendingPhoto:
+			'No photo was added. If this happens again, take it with the camera app, then choose Gallery.',
 		notRecovered: 'The photo could not be added. Your story is in Drafts.',
 	},
 };
