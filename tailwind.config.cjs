@@ -27,6 +27,8 @@ module.exports = {
 		extend: {
 			fontFamily: { sans: 'NotoSans_400Regular', strong: 'NotoSans_600SemiBold' },
 			borderRadius: { card: '10px' },
+			// NativeWind rounds the default up to 16.67%, which wraps the sixth column on Android.
+			width: { '1/6': '16.66%' },
 		},
 	},
 };

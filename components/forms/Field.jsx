@@ -12,7 +12,7 @@ import { classes } from '@/lib/classes';
 function FieldError({ error }) {
 	const format = useFormat();
 	return (
-		<View role="alert" className="flex-row gap-1.5">
+		<View role="alert" aria-live="polite" className="flex-row gap-1.5">
 			<Icon name="alert-circle" color="danger" size={22} />
 			<Text className="flex-1 text-danger">
 				{format.error({ code: error.message, params: error.params })}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormProblem, ScrollingForm } from '@/components/forms/Form';
 import { SessionBanners } from '@/components/session/SessionBanners';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { KeyboardFrame } from '@/components/ui/KeyboardFrame';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -12,14 +14,15 @@ import { useGoBack } from '@/hooks/useGoBack';
 /** The frame of a slide-up sheet: a title, a close button, and content that clears the keyboard. */
 export function Sheet({ title, subtitle, actions = [], children }) {
 	const { t } = useTranslation();
+	const { bottom } = useSafeAreaInsets();
 	const close = { icon: 'close', label: t('common.close'), onPress: useGoBack() };
 	return (
-		<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+		<KeyboardFrame bottomInset={bottom}>
 			<TitleBar title={title} subtitle={subtitle} leave={close}>
 				{actions.length > 0 && <OverflowMenu actions={actions} />}
 			</TitleBar>
 			{children}
-		</KeyboardAvoidingView>
+		</KeyboardFrame>
 	);
 }
 

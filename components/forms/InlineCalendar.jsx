@@ -12,6 +12,8 @@ import { monthOfDate } from '@/lib/dates';
 
 const A_WEEK_FROM_SUNDAY = [1, 2, 3, 4, 5, 6, 7].map((day) => `2023-01-0${day}`);
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+// The grid's cells have a fixed size.
+const MAX_FONT_SCALE = 1.3;
 
 const yearOf = (date) => Number(date.slice(0, 4));
 
@@ -20,7 +22,13 @@ function Weekdays() {
 	return (
 		<View className="flex-row">
 			{A_WEEK_FROM_SUNDAY.map((date) => (
-				<Text key={date} variant="caption" numberOfLines={1} className="flex-1 text-center">
+				<Text
+					key={date}
+					variant="caption"
+					numberOfLines={1}
+					maxFontSizeMultiplier={MAX_FONT_SCALE}
+					className="flex-1 text-center"
+				>
 					{format.weekday(date)}
 				</Text>
 			))}
@@ -44,7 +52,9 @@ function Day({ date, state, marking, onPress }) {
 				disabled && 'opacity-30',
 			)}
 		>
-			<Text className={chosen && 'font-strong text-on-tint'}>{date.day}</Text>
+			<Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={chosen && 'font-strong text-on-tint'}>
+				{date.day}
+			</Text>
 		</Pressable>
 	);
 }

@@ -7,7 +7,10 @@ import { IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 
-/** One typed line. It takes a `Field`'s props, and passes any other to the input. */
+/**
+ * One typed line. It takes a `Field`'s props, and passes any other to the input. `autoCorrect` is
+ * left unset: on Android, `false` also disables the suggestions that Hindi transliteration uses.
+ */
 export function TextField({ name, label, optional, hint, beside, below, className, ...input }) {
 	const { places } = useFormParts();
 	const noteInput = useCallback((node) => places.setInput(name, node), [places, name]);
@@ -21,7 +24,6 @@ export function TextField({ name, label, optional, hint, beside, below, classNam
 					onChangeText={onChange}
 					onBlur={onBlur}
 					invalid={invalid}
-					autoCorrect={false}
 					autoComplete="off"
 					{...(!input.multiline && {
 						enterKeyHint: 'next',
@@ -53,7 +55,7 @@ export const PhoneField = (props) => <TextField inputMode="tel" {...props} />;
 
 /** An e-mail address. */
 export const EmailField = (props) => (
-	<TextField inputMode="email" autoCapitalize="none" {...props} />
+	<TextField inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />
 );
 
 /** A password, with a button that shows it. */
@@ -68,5 +70,13 @@ export function PasswordField(props) {
 			onPress={() => setShown(!shown)}
 		/>
 	);
-	return <TextField secureTextEntry={!shown} autoCapitalize="none" after={toggle} {...props} />;
+	return (
+		<TextField
+			secureTextEntry={!shown}
+			autoCapitalize="none"
+			autoCorrect={false}
+			after={toggle}
+			{...props}
+		/>
+	);
 }

@@ -12,6 +12,7 @@ export function Banner({ tone = 'info', icon, title, message, action, children }
 	return (
 		<View
 			role={tone === 'danger' ? 'alert' : 'status'}
+			aria-live="polite"
 			className={classes('gap-2 rounded-card p-3', look.ground)}
 		>
 			<View className="flex-row gap-3">

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -85,6 +85,13 @@ export function Dropdown({ label, options, value, onChange, placeholder, invalid
 			{options.length >= SEARCH_FROM && <SearchBox value={search} onChange={setSearch} />}
 		</ListHeader>
 	);
+
+	function prepareList() {
+		// A field that kept the focus would bring the keyboard back when the list closes.
+		Keyboard.dismiss();
+		setSearch('');
+	}
+
 	return (
 		<DropDownPicker
 			{...usePickerStyles(invalid)}
@@ -94,7 +101,7 @@ export function Dropdown({ label, options, value, onChange, placeholder, invalid
 			disableBorderRadius={false}
 			open={open}
 			setOpen={setOpen}
-			onPress={() => setSearch('')}
+			onPress={prepareList}
 			items={options}
 			value={chosen ? value : null}
 			onSelectItem={(option) => onChange(option.value)}
@@ -102,7 +109,11 @@ export function Dropdown({ label, options, value, onChange, placeholder, invalid
 			showArrowIcon={!disabled}
 			placeholder={prompt}
 			translation={{ NOTHING_TO_SHOW: t('common.noMatches') }}
-			props={{ role: 'button', accessibilityLabel: `${label}: ${chosen?.label ?? prompt}` }}
+			// These go to a TouchableOpacity, which does not forward `role`.
+			props={{
+				accessibilityRole: 'button',
+				accessibilityLabel: `${label}: ${chosen?.label ?? prompt}`,
+			}}
 			labelProps={{ numberOfLines: 2 }}
 			modalProps={{
 				'aria-label': label,
@@ -115,6 +126,7 @@ export function Dropdown({ label, options, value, onChange, placeholder, invalid
 				stickyHeaderIndices: [0],
 				removeClippedSubviews: false,
 				keyboardShouldPersistTaps: 'handled',
+				keyboardDismissMode: 'on-drag',
 			}}
 			renderListItem={Option}
 			ArrowDownIconComponent={Arrow}

@@ -1,19 +1,20 @@
 import * as Menu from '@rn-primitives/dropdown-menu';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeProvider';
+import { classes } from '@/lib/classes';
 
 function Action({ label, icon, destructive, onPress }) {
 	return (
 		<Menu.Item textValue={label} onPress={onPress} className="active:bg-pressed">
 			<View className="min-h-12 flex-row items-center gap-3 px-4 py-2">
 				{icon && <Icon name={icon} color={destructive ? 'danger' : 'muted'} />}
-				<Text className={destructive && 'text-danger'}>{label}</Text>
+				<Text className={classes('shrink', destructive && 'text-danger')}>{label}</Text>
 			</View>
 		</Menu.Item>
 	);
@@ -25,7 +26,8 @@ export function OverflowMenu({ name, actions }) {
 	const { variables } = useTheme();
 	const insets = useSafeAreaInsets();
 	return (
-		<Menu.Root>
+		// The menu is positioned without regard to the keyboard, which could cover it.
+		<Menu.Root onOpenChange={() => Keyboard.dismiss()}>
 			<Menu.Trigger asChild>
 				<IconButton
 					icon="dots-vertical"
@@ -39,7 +41,7 @@ export function OverflowMenu({ name, actions }) {
 						<View>
 							<View
 								style={variables}
-								className="min-w-48 overflow-hidden rounded-card border border-outline bg-card py-1"
+								className="min-w-48 max-w-72 overflow-hidden rounded-card border border-outline bg-card py-1"
 							>
 								{actions.map((action) => (
 									<Action key={action.label} {...action} />

@@ -1,11 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SessionBanners } from '@/components/session/SessionBanners';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { KeyboardFrame } from '@/components/ui/KeyboardFrame';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -22,7 +23,7 @@ export function Screen({ title, subtitle, action, actions = [], footer, scroll =
 	const isTab = useNavigation().getState().type === 'tab';
 	const back = { icon: 'arrow-left', label: t('common.back'), onPress: goBack };
 	return (
-		<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+		<KeyboardFrame bottomInset={isTab ? 0 : bottom}>
 			<TitleBar title={title} subtitle={subtitle} leave={isTab ? undefined : back}>
 				{action && <Button variant="plain" {...action} />}
 				{actions.length > 0 && <OverflowMenu actions={actions} />}
@@ -41,6 +42,6 @@ export function Screen({ title, subtitle, action, actions = [], footer, scroll =
 				)}
 			</View>
 			{footer && <ActionBar aboveTabs={isTab}>{footer}</ActionBar>}
-		</KeyboardAvoidingView>
+		</KeyboardFrame>
 	);
 }

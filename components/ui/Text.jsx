@@ -17,6 +17,13 @@ const styleOf = cva('font-sans text-base text-foreground', {
 });
 
 /** All text. `variant` is `strong`, `muted`, `caption`, `heading`, `title` or `figure`. */
-export function Text({ variant, className, ...props }) {
-	return <NativeText className={classes(styleOf({ variant }), className)} {...props} />;
+export function Text({ variant, className, 'aria-live': liveRegion, ...props }) {
+	// React Native maps `aria-live` on a View, but not on a Text.
+	return (
+		<NativeText
+			accessibilityLiveRegion={liveRegion}
+			className={classes(styleOf({ variant }), className)}
+			{...props}
+		/>
+	);
 }

@@ -5,8 +5,10 @@ import Toast from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 const ABOVE_MAIN_ACTION = 148;
+const ABOVE_SAVE_BAR = 80;
 
 const config = {
 	note: ({ text1, props, isVisible }) =>
@@ -36,13 +38,15 @@ export function toast(message, tone = 'success') {
 /** Where toasts appear. They never cover the main action and take no taps. */
 export function ToastHost() {
 	const { bottom } = useSafeAreaInsets();
+	// The library's own `avoidKeyboard` works on iOS only.
+	const keyboardHeight = useKeyboardHeight();
 	return (
 		<Toast
 			config={config}
 			type="note"
 			position="bottom"
 			swipeable={false}
-			bottomOffset={bottom + ABOVE_MAIN_ACTION}
+			bottomOffset={bottom + Math.max(ABOVE_MAIN_ACTION, keyboardHeight + ABOVE_SAVE_BAR)}
 		/>
 	);
 }
