@@ -4,8 +4,14 @@ import { FAMILIES, GROUPS, HAMLETS, MEN, WOMEN } from './words.js';
 /** A believable `{ household, members }`. The first member is always a grown woman. */
 export function inventFamily(dice, villageId, registeredOn) {
 	const { surname, category } = dice.pick(FAMILIES);
-	const nameOf = (sex) => `${dice.pick(sex === 'f' ? WOMEN : MEN)} ${surname}`;
-	const [wife, husband] = [nameOf('f'), dice.chance(0.8) && nameOf('m')];
+	const usedGivenNames = new Set();
+	function pickUniqueName(sex) {
+		const givenNames = sex === 'f' ? WOMEN : MEN;
+		const givenName = dice.pick(givenNames.filter((name) => !usedGivenNames.has(name)));
+		usedGivenNames.add(givenName);
+		return `${givenName} ${surname}`;
+	}
+	const [wife, husband] = [pickUniqueName('f'), dice.chance(0.8) && pickUniqueName('m')];
 	const born = Number(registeredOn.slice(0, 4)) - dice.between(30, 55);
 
 	const household = aHousehold(villageId, {
@@ -28,7 +34,9 @@ export function inventFamily(dice, villageId, registeredOn) {
 			isEntrepreneur: dice.chance(0.11),
 		}),
 		...(husband ? [person(husband, 'm', born - dice.between(0, 6), 'head')] : []),
-		...children.map((sex) => person(nameOf(sex), sex, born + dice.between(20, 29), 'child')),
+		...children.map((sex) =>
+			person(pickUniqueName(sex), sex, born + dice.between(20, 29), 'child'),
+		),
 	];
 	return { household, members };
 }

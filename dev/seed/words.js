@@ -65,4 +65,24 @@ export const STORIES = [
 		title: 'The village calls her first',
 		body: 'She learnt to mend solar lamps last winter. People doubted her at first. Now three hamlets bring her their lamps and fans.',
 	},
+	{
+		title: 'From two goats to eleven',
+		body: 'She had her goats vaccinated at the camp and lost none in the rains. The sale of three kids paid for a new roof.',
+	},
+	{
+		title: 'Her name on the land record',
+		body: 'After the session on land rights she spoke with her husband. They went to the block office together, and both names now stand on the record.',
+	},
+	{
+		title: 'No more moneylender',
+		body: 'When her son fell ill she borrowed from her group and kept her field. She repaid the loan after the paddy harvest.',
+	},
+	{
+		title: 'Uniforms for the whole school',
+		body: 'She priced her first order at the enterprise school. This year she and two neighbours stitched 140 uniforms.',
+	},
+	{
+		title: 'Speaking at the gram sabha',
+		body: 'She had never spoken in public. With her group beside her she asked for the hand pump to be mended, and it was done within a month.',
+	},
 ];
