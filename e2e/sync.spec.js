@@ -84,6 +84,22 @@ test('forms work on an expired token, and the records go after the password', as
 	expect(await getServerWomenCounts(project)).toEqual([7]);
 });
 
+test('an expired sign-in is renewed under a changed e-mail address', async ({
+	openPhone,
+	project,
+}) => {
+	const { admin, worker } = project;
+	const credentials = { email: `new.${worker.email}`, password: 'a changed password' };
+	const phone = await openPhone(worker);
+	await admin.ok('PATCH', `/admin/users/${worker.user.id}`, credentials);
+	await saveMeeting(phone, 7);
+
+	await phone.pressButton('Enter password');
+	await phone.fillFields({ 'E-mail': credentials.email, Password: credentials.password });
+	await phone.pressButton('Sign in');
+	await expect.poll(() => getServerWomenCounts(project)).toEqual([7]);
+});
+
 test("a shared phone keeps each user's unsent work for her", async ({ openPhone, project }) => {
 	const phone = await openPhone(project.worker);
 	const { page } = phone;
