@@ -9,19 +9,32 @@ import { planParts } from './parts.js';
 /** The buckets under a key prefix. Callers take turns: see database.js. */
 export function createBuckets(storage, prefix) {
 	const loaded = new Map();
+	const recentlyUsed = new Set();
 	const headKey = (name) => prefix + name;
 	const partKey = (name, index) => `${prefix}${name}#${index}`;
 	const partKeys = (name, length) => Array.from({ length }, (_, index) => partKey(name, index));
 	const readKeys = async (keys) => new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
 
+	/** A Map from each of `names` to its parts, read from storage. */
+	async function readParts(names) {
+		const heads = await readKeys(names.map(headKey));
+		const keysOf = (name) => partKeys(name, Number(heads.get(headKey(name)) ?? 0));
+		const texts = await readKeys(names.flatMap(keysOf));
+		const partAt = (key) => ({ items: JSON.parse(texts.get(key)), length: texts.get(key).length });
+		return new Map(names.map((name) => [name, keysOf(name).map(partAt)]));
+	}
+
 	async function load(names) {
+		names.forEach((name) => recentlyUsed.add(name));
 		const missing = unique(names).filter((name) => !loaded.has(name));
 		if (missing.length === 0) return;
-		const heads = await readKeys(missing.map(headKey));
-		const keysOf = (name) => partKeys(name, Number(heads.get(headKey(name)) ?? 0));
-		const texts = await readKeys(missing.flatMap(keysOf));
-		const partAt = (key) => ({ items: JSON.parse(texts.get(key)), length: texts.get(key).length });
-		for (const name of missing) loaded.set(name, { parts: keysOf(name).map(partAt) });
+		for (const [name, parts] of await readParts(missing)) loaded.set(name, { parts });
+	}
+
+	/** The committed items of the buckets in `names`, read from storage and not kept in memory. */
+	async function readUncached(names) {
+		const partsByName = await readParts(names);
+		return [...partsByName.values()].flat().flatMap(({ items }) => items);
 	}
 
 	/** The items of a loaded bucket: the same array until the bucket changes. */
@@ -59,10 +72,16 @@ export function createBuckets(storage, prefix) {
 		if (unused.length > 0) await Promise.allSettled([storage.multiRemove(unused)]);
 	}
 
-	/** Frees the memory of the buckets whose names pass the test. */
-	function unload(test) {
-		for (const name of [...loaded.keys()].filter(test)) loaded.delete(name);
+	/**
+	 * Frees the buckets for which `shouldUnload(name, isRecent)` is true. `isRecent` tells whether
+	 * the bucket was passed to `load` or `commit` since the previous call.
+	 */
+	function unload(shouldUnload) {
+		for (const name of [...loaded.keys()]) {
+			if (shouldUnload(name, recentlyUsed.has(name))) loaded.delete(name);
+		}
+		recentlyUsed.clear();
 	}
 
-	return { load, isLoaded: (name) => loaded.has(name), all, get, commit, unload };
+	return { load, readUncached, isLoaded: (name) => loaded.has(name), all, get, commit, unload };
 }

@@ -20,6 +20,14 @@ function createTransaction(buckets, common) {
 			const untouched = buckets.all(name).filter(({ id }) => !staged.has(id));
 			return untouched.concat([...staged.values()].filter(Boolean));
 		},
+		/** The items of the buckets in `names`, without loading those that this write leaves alone. */
+		async scan(names) {
+			const isCached = (name) => buckets.isLoaded(name) || edits.has(name);
+			const cachedNames = names.filter(isCached);
+			const uncachedItems = await buckets.readUncached(names.filter((name) => !isCached(name)));
+			await buckets.load(cachedNames);
+			return uncachedItems.concat(...cachedNames.map(tx.all));
+		},
 		put: (name, item) => stage(name, item.id, item),
 		remove: (name, id) => stage(name, id, null),
 		announce: (...names) => names.forEach((name) => topics.add(name)),
@@ -60,6 +68,9 @@ function createDatabase(buckets, identity) {
 			}),
 		/** Frees the buckets that only writes have needed, such as the history that a pull brought. */
 		trim: () => inTurn(() => buckets.unload((name) => !wanted.has(name))),
+		/** Like `trim`, but keeps the buckets used since the last trim, which the next write may reuse. */
+		trimStale: () =>
+			inTurn(() => buckets.unload((name, isRecent) => !wanted.has(name) && !isRecent)),
 		subscribe(listener) {
 			listeners.add(listener);
 			return () => void listeners.delete(listener);

@@ -63,6 +63,7 @@ export async function pullChanges({ store, api, clock, signal, report, paces }) 
 		const request = { since, villageIds, limit: paces.pull.size() };
 		const page = await paces.pull.measure(request.limit, () => api.pull(request, signal));
 		await db.write((tx) => applyPage(tx, page, { session, villageIds, phoneTime: clock.now() }));
+		await db.trimStale();
 		done += ENTITY_NAMES.reduce((sum, name) => sum + (page.records[name]?.length ?? 0), 0);
 		report({ done, remaining: page.remaining });
 	} while (stateOf(db).more);

@@ -2,11 +2,12 @@
  * A pull that starts again from the beginning, because the phone's villages changed (`scope`) or
  * the server went back to a backup (`restored`). The copies stay in use until it completes.
  */
+import { unique } from '../lib/collections.js';
 import { changedFields, ENTITY_NAMES } from '../schemas/entities.js';
 import { closeChange, keepNames, nextOrder, putChange } from './changes.js';
-import { readCopies, swapCopies } from './copies.js';
-import { MANIFEST, SEEN, shelfOf, shelvesOf, UNSENT } from './layout.js';
-import { extendManifest } from './manifest.js';
+import { swapCopies } from './copies.js';
+import { bucketOf, MANIFEST, SEEN, shelfOf, shelvesOf, UNSENT } from './layout.js';
+import { bucketsOf, extendManifest, villagesOn } from './manifest.js';
 import { ownFields } from './merge.js';
 import { stateOf, updateState } from './state.js';
 
@@ -82,23 +83,35 @@ function rebuildManifest(tx, entity, copies) {
 	}
 }
 
+/**
+ * Finds the `unseenCopies` of `entity`, and `keptSamples`: one remaining copy from each bucket.
+ * It reads one village at a time, so that the whole history is never in memory.
+ */
+async function partitionCopies(tx, entity) {
+	const unseenCopies = [];
+	const sampleByBucket = new Map();
+	const villageIds = unique(shelvesOf(entity).flatMap((shelf) => villagesOn(tx, shelf)));
+	for (const villageId of villageIds) {
+		for (const copy of await tx.scan(bucketsOf(tx, entity, { villageIds: [villageId] }))) {
+			if (tx.get(SEEN, copy.id)) sampleByBucket.set(bucketOf(entity, copy), copy);
+			else unseenCopies.push(copy);
+		}
+	}
+	return { unseenCopies, keptSamples: [...sampleByBucket.values()] };
+}
+
 /** Ends a restart by dropping every copy that it did not bring. */
 export async function finishRestart(tx) {
 	await tx.load([SEEN]);
 	for (const entity of ENTITY_NAMES) {
-		const copies = await readCopies(tx, entity);
-		const gone = copies.filter(({ id }) => !tx.get(SEEN, id));
+		const { unseenCopies, keptSamples } = await partitionCopies(tx, entity);
 		rescueOwnWork(
 			tx,
 			entity,
-			gone.map((before) => ({ before })),
+			unseenCopies.map((before) => ({ before })),
 		);
-		await dropCopies(tx, entity, gone);
-		rebuildManifest(
-			tx,
-			entity,
-			copies.filter(({ id }) => tx.get(SEEN, id)),
-		);
+		await dropCopies(tx, entity, unseenCopies);
+		rebuildManifest(tx, entity, keptSamples);
 	}
 	await forgetSeen(tx);
 	updateState(tx, { restart: undefined });
