@@ -14,8 +14,9 @@ function listErrors(node, path = []) {
 /**
  * What every form shares: React Hook Form's methods, and `submit(act)`, which runs `act` on valid
  * values, one at a time. An error goes to its field, which is scrolled to, or else to `problem`.
+ * `saving` turns true once a submit has run for `savingDelayMs`.
  */
-export function useFormCore(options) {
+export function useFormCore({ savingDelayMs = 0, ...options }) {
 	const methods = useForm({ shouldFocusError: false, ...options });
 	const [places] = useState(createFieldPlaces);
 	const [problem, setProblem] = useState(null);
@@ -37,7 +38,7 @@ export function useFormCore(options) {
 	async function submit(act) {
 		if (running.current) return;
 		running.current = true;
-		setSaving(true);
+		const savingTimer = setTimeout(() => setSaving(true), savingDelayMs);
 		setProblem(null);
 		await methods
 			.handleSubmit(
@@ -46,6 +47,7 @@ export function useFormCore(options) {
 			)()
 			.catch(showFailure);
 		running.current = false;
+		clearTimeout(savingTimer);
 		setSaving(false);
 	}
 

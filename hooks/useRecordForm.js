@@ -13,6 +13,9 @@ import { useRemoveDraft } from '@/hooks/useRemoveDraft';
 import { checkChanges } from '@/lib/formChanges';
 import { takesLocation } from '@/lib/recordLife';
 
+// A local save usually ends sooner, and showing its spinner would render the form twice more.
+const SAVING_DELAY_MS = 300;
+
 /** A resolver whose valid result is `{ changes }`: the form's own record, then the related ones. */
 const resolverFor =
 	(store, { entity, toRecord = (values) => values, related = () => [] }) =>
@@ -53,7 +56,10 @@ export function useRecordForm(options) {
 	const removeDraft = useRemoveDraft();
 	const { entity, beforeSave = () => true, onSaved = goBack } = options;
 	const [relocate, setRelocate] = useState(false);
-	const form = useFormCore({ resolver: resolverFor(store, options) });
+	const form = useFormCore({
+		resolver: resolverFor(store, options),
+		savingDelayMs: SAVING_DELAY_MS,
+	});
 	const opening = useFormOpening(options, ({ values }) => {
 		form.reset(values);
 		setRelocate(false);

@@ -35,7 +35,7 @@ async function findUnfinished(store, { entity, fixed }) {
 async function openNew({ store, newId, usualVillageId }, form) {
 	const { entity, id = newId(), defaults, fixed } = form;
 	const values = {
-		villageId: await usualVillageId(),
+		villageId: fixed?.villageId ?? (await usualVillageId()),
 		...blankValues(entity, store.rules()),
 		...given(typeof defaults === 'function' ? await defaults(store) : defaults),
 		...given(fixed),

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { EntryField } from '@/components/entries/EntryField';
 import { Banner } from '@/components/ui';
 import { useWords } from '@/hooks/useWords';
@@ -8,7 +10,8 @@ import { valueFields } from '@/schemas/entry';
  * What a tool asks, for a form that opened with `values`. A question that is no longer asked shows
  * only where it already has an answer.
  */
-export function EntryFields({ values: { toolCode, month, values }, earlier }) {
+export const EntryFields = memo(function EntryFields({ values: formValues, earlier }) {
+	const { toolCode, month, values } = formValues;
 	const words = useWords('entry');
 	const { t, format, rules } = words;
 	const fields = Object.entries(valueFields(toolCode, rules)).filter(
@@ -25,4 +28,4 @@ export function EntryFields({ values: { toolCode, month, values }, earlier }) {
 			hint={field.hidden ? t('entries.noLongerAsked') : t(`entries.hint.${code}`, '')}
 		/>
 	));
-}
+});

@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ROUND_ICONS } from '@/components/entries/icons';
@@ -26,9 +27,8 @@ function useCounts(toolCodes, month) {
 	});
 }
 
-function ToolRow({ toolCode, month }) {
+const ToolProgressRow = memo(function ToolProgressRow({ toolCode, month, counts, isError }) {
 	const { t } = useTranslation();
-	const { data: counts, isError } = useCounts([toolCode], month);
 	const waiting = t(isError ? 'common.loadFailed' : 'common.loading');
 	return (
 		<LinkRow
@@ -45,6 +45,12 @@ function ToolRow({ toolCode, month }) {
 			)}
 		</LinkRow>
 	);
+});
+
+/** Holds the query, which renders again whenever Home gains or loses focus. */
+function ToolRow({ toolCode, month }) {
+	const { data: counts, isError } = useCounts([toolCode], month);
+	return <ToolProgressRow {...{ toolCode, month, counts, isError }} />;
 }
 
 /** The month and how far each monthly tool has come. Early in a month it recalls the last one. */
