@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 
 import { useStoreQuery } from '@/hooks/useRecords';
+import { forEachInChunks, yieldToEventLoop } from '@/lib/chunks';
 import { groupBy } from '@/lib/collections';
 import { hiddenMatches, householdEntryOf, sortHouseholds } from '@/lib/households';
 import { search } from '@/lib/search';
 
-const HOUSEHOLDS_PER_TURN = 200;
-
-const letScreenRespond = () => new Promise((resolve) => setTimeout(resolve));
+// The store returns the same object for an unchanged household, so a save reindexes only its own.
+const entryCache = new WeakMap();
 
 async function readRows(store, villageId) {
 	const households = await store.list('household', { villageId });
@@ -18,15 +18,23 @@ async function readRows(store, villageId) {
 	};
 }
 
+function hasCurrentEntry(household, members = []) {
+	const names = entryCache.get(household)?.names;
+	return (
+		names?.length === members.length && members.every(({ name }, index) => name === names[index])
+	);
+}
+
 async function readSearchEntries(store, villageId) {
 	const households = await store.list('household', { villageId });
 	const members = groupBy(await store.list('member', { villageId }), (one) => one.householdId);
-	const entries = new Map();
-	for (const household of households) {
-		if (entries.size % HOUSEHOLDS_PER_TURN === 0) await letScreenRespond();
-		entries.set(household.id, householdEntryOf(household, members.get(household.id)));
-	}
-	return entries;
+	const staleHouseholds = households.filter(
+		(household) => !hasCurrentEntry(household, members.get(household.id)),
+	);
+	await forEachInChunks(staleHouseholds, (household) =>
+		entryCache.set(household, householdEntryOf(household, members.get(household.id))),
+	);
+	return new Map(households.map((household) => [household.id, entryCache.get(household)]));
 }
 
 /**
@@ -57,6 +65,6 @@ export function useHouseholdList(villageId, typed) {
 		searching,
 		query: searching && all ? entries : rows,
 		matchesOf: (one) => (searching ? hiddenMatches(one, searched.get(one.id), typed) : []),
-		prepareSearch: () => setWanted(true),
+		prepareSearch: () => yieldToEventLoop().then(() => setWanted(true)),
 	};
 }

@@ -1,14 +1,30 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
+import { CHUNK_SIZE, forEachInChunks } from '@/lib/chunks';
 import { search, searchEntryOf } from '@/lib/search';
 
-const entries = new WeakMap();
+// Lets the screen that shows the options finish rendering first.
+const INDEXING_DELAY_MS = 200;
 
-function entryOf(option) {
-	if (!entries.has(option)) entries.set(option, searchEntryOf([option.label, option.detail]));
-	return entries.get(option);
+const entryCache = new WeakMap();
+
+function getSearchEntry(option) {
+	if (!entryCache.has(option)) entryCache.set(option, searchEntryOf([option.label, option.detail]));
+	return entryCache.get(option);
 }
 
-/** The `{ label, detail? }` options that match the typed text, those that match by label first. */
-export const useSearch = (options, text) =>
-	useMemo(() => (text.trim() === '' ? options : search(options, entryOf, text)), [options, text]);
+/**
+ * The `{ label, detail? }` options that match `text`, those that match by label first. A long list
+ * is indexed in the background, so that the first keystroke does not have to.
+ */
+export function useSearch(options, text) {
+	useEffect(() => {
+		if (options.length <= CHUNK_SIZE) return;
+		const timer = setTimeout(() => forEachInChunks(options, getSearchEntry), INDEXING_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, [options]);
+	return useMemo(
+		() => (text.trim() === '' ? options : search(options, getSearchEntry, text)),
+		[options, text],
+	);
+}

@@ -2,12 +2,12 @@ import { toLatinDigits } from './text.js';
 
 const NUMBER_WIDTH = 10;
 
-const sortKey = (text) =>
-	toLatinDigits(text.toLowerCase()).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+const padNumber = (digits) => toLatinDigits(digits).padStart(NUMBER_WIDTH, '0');
+const buildSortKey = (text) => text.toLowerCase().replace(/[0-9०-९]+/g, padNumber);
 
 /** The items in the order of a text of each, 2 before 10. It makes no call to a collator for each pair. */
 export const sortByText = (items, textOf) =>
 	items
-		.map((item) => ({ item, key: sortKey(textOf(item)) }))
+		.map((item) => ({ item, key: buildSortKey(textOf(item)) }))
 		.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
 		.map(({ item }) => item);

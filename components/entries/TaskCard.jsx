@@ -1,14 +1,25 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { RecordTags, StateTag } from '@/components/records';
 import { Card, Icon, Text } from '@/components/ui';
 import { entrySummary } from '@/lib/entryText';
+import { editHref } from '@/lib/routes';
 
-/** A subject on a worklist, with its entry in short if it has one. */
-export function TaskCard({ task: { label, detail, entry }, hasDraft, words, onPress }) {
+/** A subject on the worklist of a `round`, with a summary of its entry. A tap opens the form. */
+export const TaskCard = memo(function TaskCard({ task, round, hasDraft, words }) {
+	const router = useRouter();
+	const { subject, label, detail, entry } = task;
 	const draftTag = hasDraft && <StateTag state="local" />;
+
+	function openForm() {
+		const { pathname, params } = editHref('entry', { ...round, subjectId: subject.id });
+		router.navigate({ pathname, params: { ...params, village: round.villageId } });
+	}
+
 	return (
-		<Card onPress={onPress} className="flex-row items-center gap-2 pr-2">
+		<Card onPress={openForm} className="flex-row items-center gap-2 pr-2">
 			<View className="flex-1 gap-0.5">
 				<Text variant="heading">{label}</Text>
 				<Text variant="muted" className="-mt-0.5">
@@ -26,4 +37,4 @@ export function TaskCard({ task: { label, detail, entry }, hasDraft, words, onPr
 			<Icon name="chevron-right" />
 		</Card>
 	);
-}
+});

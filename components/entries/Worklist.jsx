@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ROUND_ICONS } from '@/components/entries/icons';
@@ -13,6 +13,7 @@ import {
 	SectionHeading,
 	VillageFilter,
 } from '@/components/ui';
+import { useIncrementalList } from '@/hooks/useIncrementalList';
 import { useDrafts } from '@/hooks/useRecords';
 import { useMonthParam, useRoundQuery } from '@/hooks/useRound';
 import { useSearch } from '@/hooks/useSearch';
@@ -22,7 +23,6 @@ import { subjectDetail } from '@/lib/entryText';
 import { asksAnything, countTasks } from '@/lib/monthlyRound';
 import { ownName } from '@/lib/recordText';
 import { readWorklist } from '@/lib/roundReads';
-import { editHref } from '@/lib/routes';
 
 const SECTIONS = ['due', 'done', 'notDue'];
 
@@ -70,8 +70,10 @@ export function Worklist({ toolCode }) {
 	const { village } = useLocalSearchParams();
 	const [month, setMonth] = useMonthParam();
 	const [search, setSearch] = useState('');
-	const rows = useRef(null);
-	const round = { toolCode, month, villageId: village };
+	const round = useMemo(
+		() => ({ toolCode, month, villageId: village }),
+		[toolCode, month, village],
+	);
 	const query = useRoundQuery(['worklist', round], (store) => readWorklist(store, round));
 	const tasks = useMemo(
 		() => inWords(query.data ?? [], toolCode, words),
@@ -79,28 +81,24 @@ export function Worklist({ toolCode }) {
 	);
 	const matches = useSearch(tasks, search);
 	const items = useMemo(() => withHeadings(matches), [matches]);
+	const { listProps, resetScroll } = useIncrementalList(items);
 	const drafted = useDraftedSubjects(month);
 
 	function showFromTop(change, value) {
 		change(value);
-		rows.current.scrollToTop();
-	}
-
-	function open({ id: subjectId }) {
-		const { pathname, params } = editHref('entry', { toolCode, subjectId, month });
-		router.navigate({ pathname, params: { ...params, village } });
+		resetScroll();
 	}
 
 	function renderItem(item) {
 		if (item.heading) return <SectionHeading title={t(`entries.state.${item.heading}`)} />;
 		const hasDraft = drafted.includes(item.subject.id);
-		return <TaskCard task={item} {...{ hasDraft, words }} onPress={() => open(item.subject)} />;
+		return <TaskCard task={item} {...{ round, hasDraft, words }} />;
 	}
 
 	return (
 		<List
-			ref={rows}
-			{...{ query, items, keyOf, renderItem }}
+			{...listProps}
+			{...{ query, keyOf, renderItem }}
 			getItemType={typeOf}
 			searching={search !== ''}
 			empty={invitation(toolCode, t, router)}

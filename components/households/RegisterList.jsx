@@ -1,12 +1,9 @@
 import { useRouter } from 'expo-router';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { List, SearchBox, Text, VillageFilter } from '@/components/ui';
-
-const FIRST_ROWS = 50;
-// Every row that is drawn ahead is drawn again at each keystroke.
-const DRAW_AHEAD = 100;
+import { useIncrementalList } from '@/hooks/useIncrementalList';
 
 const Villages = memo(function Villages({ villageId }) {
 	const router = useRouter();
@@ -19,19 +16,15 @@ const Villages = memo(function Villages({ villageId }) {
 
 /**
  * The households or the collectives: a `List` under a search box, a village filter and a `tally`.
- * It is handed more `items` as she scrolls, since it works out a place for each that it holds.
  * A new record starts in the chosen village.
  */
 export function RegisterList({ entity, items, search, villageId, tally, addLabel, ...list }) {
 	const router = useRouter();
-	const rows = useRef(null);
-	const [limit, setLimit] = useState(FIRST_ROWS);
-	const shown = useMemo(() => items?.slice(0, limit), [items, limit]);
+	const { listProps, resetScroll } = useIncrementalList(items);
 
 	function onSearch(text) {
 		search.onChange(text);
-		setLimit(FIRST_ROWS);
-		rows.current.scrollToTop();
+		resetScroll();
 	}
 
 	// An old search would hide the new record.
@@ -42,11 +35,7 @@ export function RegisterList({ entity, items, search, villageId, tally, addLabel
 
 	return (
 		<List
-			ref={rows}
-			items={shown}
-			onEndReached={() => items?.length > limit && setLimit(2 * limit)}
-			onEndReachedThreshold={4}
-			drawDistance={DRAW_AHEAD}
+			{...listProps}
 			toolbar={<SearchBox label={search.label} value={search.value} onChange={onSearch} />}
 			header={
 				<View className="flex-row items-center gap-4">

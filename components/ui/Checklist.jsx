@@ -11,6 +11,8 @@ import { useSearch } from '@/hooks/useSearch';
 import { unique } from '@/lib/collections';
 
 const PAGE = 25;
+// The keyboard covers the rest, and every row is rendered again at each keystroke.
+const INITIAL_MATCH_COUNT = 10;
 const SEARCH_FROM = 8;
 
 function withFirst(options, values) {
@@ -52,6 +54,7 @@ export function Checklist({ label, options, value, onChange, allLabel, emptyText
 
 	function onSearch(text) {
 		setSearch(text);
+		setLimit(text === '' ? PAGE : INITIAL_MATCH_COUNT);
 		if (text === '') sortAgain();
 	}
 
@@ -76,9 +79,10 @@ export function Checklist({ label, options, value, onChange, allLabel, emptyText
 				<SearchBox value={search} onChange={onSearch} />
 			)}
 			<Group>
-				{matches.slice(0, limit).map((option) => (
+				{/* Keyed by index, so that a keystroke updates these stateless rows and mounts none. */}
+				{matches.slice(0, limit).map((option, index) => (
 					<Checkbox
-						key={option.value}
+						key={index}
 						label={option.label}
 						detail={option.detail}
 						checked={ticked.has(option.value)}

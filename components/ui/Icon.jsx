@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { useTheme } from '@/context/ThemeProvider';
 
@@ -6,7 +7,7 @@ import { useTheme } from '@/context/ThemeProvider';
 export const ICON_FONT = MaterialCommunityIcons.font;
 
 /** A Material Community icon in a palette colour. It is never read aloud, so put a word by it. */
-export function Icon({ name, color = 'muted', size = 24 }) {
+export const Icon = memo(function Icon({ name, color = 'muted', size = 24 }) {
 	const { colors } = useTheme();
 	return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

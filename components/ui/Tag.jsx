@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -6,7 +7,7 @@ import { TONES } from '@/components/ui/tones';
 import { classes } from '@/lib/classes';
 
 /** A state as icon plus word. `tone` is `neutral`, `info`, `success`, `warning` or `danger`. */
-export function Tag({ label, icon, tone = 'neutral' }) {
+export const Tag = memo(function Tag({ label, icon, tone = 'neutral' }) {
 	const look = TONES[tone];
 	return (
 		<View
@@ -19,4 +20,4 @@ export function Tag({ label, icon, tone = 'neutral' }) {
 			<Text className={classes('shrink font-strong text-sm', look.text)}>{label}</Text>
 		</View>
 	);
-}
+});

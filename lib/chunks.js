@@ -1,0 +1,13 @@
+/** How many items are processed between two turns of the event loop. */
+export const CHUNK_SIZE = 100;
+
+/** Resolves in a later task, after pending input and rendering. */
+export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Calls `processItem` for each of `items`, and yields between chunks so that input is handled. */
+export async function forEachInChunks(items, processItem) {
+	for (let start = 0; start < items.length; start += CHUNK_SIZE) {
+		if (start > 0) await yieldToEventLoop();
+		for (const item of items.slice(start, start + CHUNK_SIZE)) processItem(item);
+	}
+}
