@@ -16,6 +16,15 @@ const BY_ID = wholeRecords(ENTITY_NAMES, () => 'id = ANY ($2::uuid[])');
 export const findRecords = async (db, projectId, ids) =>
 	(await db.query(BY_ID, [projectId, ids])).rows;
 
+/**
+ * `findRecords` as a prepared statement. Call it only with a writer's `db`: sequential scans are
+ * disabled there, so the cached plan stays valid as the tables grow.
+ */
+export async function findRecordsPrepared(db, projectId, ids) {
+	const { rows } = await db.query({ name: 'find_records', text: BY_ID, values: [projectId, ids] });
+	return rows;
+}
+
 const REFERENCED = acrossTables(
 	REGISTER_NAMES,
 	({ entity, name }) => `

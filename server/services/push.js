@@ -3,7 +3,7 @@ import { referencesOf } from '../../schemas/entities.js';
 import { findAcceptedChanges } from '../queries/audit.js';
 import { insertConflictCopies } from '../queries/conflicts.js';
 import { readHead } from '../queries/counters.js';
-import { findDependents, findRecords, findReferenced } from '../queries/records.js';
+import { findDependents, findRecordsPrepared, findReferenced } from '../queries/records.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { decideChanges } from './decide.js';
 import { checkBatchSize, parseChanges } from './parseChanges.js';
@@ -19,7 +19,7 @@ async function loadKnown({ db, projectId }, changes) {
 	const changeIds = changes.map(({ changeId }) => changeId);
 	const accepted = await findAcceptedChanges(db, projectId, changeIds);
 	const referenced = await findReferenced(db, projectId, unique(references.map(({ id }) => id)));
-	const stored = await findRecords(db, projectId, [...byId.keys()]);
+	const stored = await findRecordsPrepared(db, projectId, [...byId.keys()]);
 	const movingIds = stored
 		.map(({ record }) => record)
 		.filter(({ id, villageId }) =>
