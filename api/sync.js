@@ -54,7 +54,8 @@ export const syncApi = (client, photos) => ({
 
 	/** Leaving out `villageIds` asks for all of the user's villages. */
 	async pull({ since, limit, villageIds }, signal) {
-		const params = { since, limit, villages: villageIds?.join(',') };
+		const villages = villageIds?.length === 0 ? 'none' : villageIds?.join(',');
+		const params = { since, limit, villages };
 		const { data } = await client.get('/sync/pull', { params, signal });
 		return expectShape(pullSchema, data);
 	},

@@ -45,6 +45,18 @@ test('asking for a village does not widen the caller’s scope', async () => {
 	}
 });
 
+for (const [villages, expectedCount] of [
+	['', 1],
+	['none', 0],
+]) {
+	test(`villages=${villages} pulls ${expectedCount} of 1 households`, async () => {
+		const { worker } = await server.newProject();
+		await worker.save('household', aHousehold(worker.user.villageIds[0]));
+		const { records } = await worker.pull({ villages });
+		assert.equal(idsOf(records.household).length, expectedCount);
+	});
+}
+
 test('colleagues come with only their id and name', async () => {
 	const { worker, supervisor } = await server.newProject();
 	const users = (await worker.pullAll()).records.user;
