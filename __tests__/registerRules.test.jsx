@@ -68,7 +68,7 @@ test('the household form shows each broken rule at its field', async () => {
 			'Head name': 'S',
 			Phone: '90000',
 			'Land (acres)': '500.5',
-			Hamlet: TOO_LONG_NAME,
+			Hamlet: 'क'.repeat(201),
 			[AGE_LABEL]: '1919',
 		}),
 	).toEqual({
@@ -76,7 +76,7 @@ test('the household form shows each broken rule at its field', async () => {
 		'Head name': 'name_length',
 		Phone: 'phone_format',
 		'Land (acres)': 'land_range',
-		Hamlet: 'name_length',
+		Hamlet: 'line_too_long',
 		[AGE_LABEL]: 'birth_year_range',
 	});
 	expect(
