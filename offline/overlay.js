@@ -59,5 +59,6 @@ async function overlaid(db, entity, scope) {
 export async function readRecords(db, entity, scope) {
 	const villageIds = scope.villageIds?.concat(villagesBeingLeft(db));
 	const records = await overlaid(db, entity, { ...scope, villageIds });
-	return entity === 'member' ? records.map((member) => followHousehold(db, member)) : records;
+	const mayHaveMoved = entity === 'member' && changesOf(db, 'household').length > 0;
+	return mayHaveMoved ? records.map((member) => followHousehold(db, member)) : records;
 }

@@ -1,5 +1,5 @@
 /** What the manifest and the indexes tell of all activities, with unsent changes laid over it. */
-import { unique } from '../lib/collections.js';
+import { groupBy, unique } from '../lib/collections.js';
 import { previousMonth } from './indexes.js';
 import { latestBucket, monthOf, RETURNED, shelfOf, shelvesOf, UNSENT } from './layout.js';
 import { hiddenTest, isRetired } from './lists.js';
@@ -41,18 +41,28 @@ export async function latestMonths(db, toolCode) {
 	return latest;
 }
 
+/** A Map from each shelf among `returnedItems` to its `hiddenTest`, with one read for all villages. */
+async function buildHiddenTests(db, returnedItems) {
+	const testsByShelf = new Map();
+	const itemsByShelf = groupBy(returnedItems, ({ entity, copy }) => shelfOf(entity, copy));
+	for (const [shelf, items] of itemsByShelf) {
+		const [{ entity, copy }] = items;
+		const villageIds = unique(items.map((item) => item.copy.villageId));
+		testsByShelf.set(shelf, await hiddenTest(db, entity, { toolCode: copy.toolCode, villageIds }));
+	}
+	return testsByShelf;
+}
+
 /** The `{ entity, record }` pairs that a reviewer has sent back and she has not yet saved again. */
 export async function returnedRecords(db) {
 	await db.load([RETURNED]);
-	const hiddenTests = {};
+	const hiddenTests = await buildHiddenTests(db, db.all(RETURNED));
 	const found = [];
 	for (const { id, entity, copy } of db.all(RETURNED)) {
-		const { toolCode, villageId } = copy;
 		const change = db.get(UNSENT, id);
 		const record = change ? viewOf(db, change) : copy;
-		const key = [entity, toolCode, villageId].join();
-		hiddenTests[key] ??= await hiddenTest(db, entity, { toolCode, villageIds: [villageId] });
-		if (record.reviewState === 'returned' && !hiddenTests[key](record)) {
+		const isHidden = hiddenTests.get(shelfOf(entity, copy));
+		if (record.reviewState === 'returned' && !isHidden(record)) {
 			found.push({ entity, record });
 		}
 	}
