@@ -22,7 +22,7 @@ export function useIncrementalList(items) {
 
 	function resetScroll() {
 		setItemLimit(INITIAL_ITEM_COUNT);
-		listRef.current.scrollToTop();
+		listRef.current.scrollToTop({ animated: false });
 	}
 
 	const listProps = {
