@@ -15,7 +15,6 @@ export function SearchBox({ label, value, onChange }) {
 			placeholder={name}
 			value={value}
 			onChangeText={onChange}
-			autoCorrect={false}
 			autoCapitalize="none"
 			enterKeyHint="search"
 			before={<Icon name="magnify" />}
