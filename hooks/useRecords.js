@@ -35,14 +35,6 @@ export const useRecord = (entity, id, hint) =>
 		id ? store.get(entity, id, hint) : null,
 	);
 
-/** The months that hold records of a type, newest first. */
-export const useMonths = (entity) =>
-	useStoreQuery(['months', entity], [entity], (store) => store.months(entity));
-
-/** A Map from each subject's id to the month of its newest entry in a tool. */
-export const useLatestMonths = (toolCode) =>
-	useStoreQuery(['latest', toolCode], ['entry'], (store) => store.latestMonths(toolCode));
-
 /** The `{ entity, record }` pairs that a reviewer has sent back. */
 export const useReturned = () =>
 	useStoreQuery(['returned'], ACTIVITY_NAMES, (store) => store.returned());

@@ -17,7 +17,7 @@ export const blankValues = (entity, { today }) =>
 	);
 
 /** A stored record as form values: only what a phone sets. */
-export const valuesOf = (entity, record) =>
+const valuesOf = (entity, record) =>
 	Object.fromEntries(
 		['id', 'villageId', ...Object.keys(ENTITIES[entity].fields)].map((name) => [
 			name,

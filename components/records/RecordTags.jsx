@@ -24,7 +24,7 @@ export function StateTag({ state }) {
 }
 
 /** Says so when a record that should have a point has none, or is still waiting for it. */
-export function LocationTag({ entity, record }) {
+function LocationTag({ entity, record }) {
 	const { t } = useTranslation();
 	if (record.awaitingLocation)
 		return <Tag icon="crosshairs-gps" label={t('common.location.finding')} />;

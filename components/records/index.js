@@ -5,5 +5,5 @@ export { RecordFields } from './RecordFields';
 export { RecordHeading } from './RecordHeading';
 export { HistoryLink, RecordLinks } from './RecordLinks';
 export { RecordNotices } from './RecordNotices';
-export { LocationTag, RecordTags, STATE_LOOKS, StateTag } from './RecordTags';
+export { RecordTags, STATE_LOOKS, StateTag } from './RecordTags';
 export { RecordTitle, useRecordTitle } from './RecordTitle';

@@ -34,7 +34,7 @@ export function QueryProblem({ query }) {
 }
 
 /** Says that a record is not on this phone. */
-export function Missing() {
+function Missing() {
 	const { t } = useTranslation();
 	return (
 		<EmptyState
