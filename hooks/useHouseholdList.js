@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { useStoreQuery } from '@/hooks/useRecords';
-import { forEachInChunks, yieldToEventLoop } from '@/lib/chunks';
 import { groupBy } from '@/lib/collections';
 import { hiddenMatches, householdEntryOf, sortHouseholds } from '@/lib/households';
+import { forEachInChunks, yieldToEventLoop } from '@/lib/scheduling';
 import { search } from '@/lib/search';
 
 // The store returns the same object for an unchanged household, so a save reindexes only its own.

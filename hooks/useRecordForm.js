@@ -12,6 +12,7 @@ import { useRecordSave } from '@/hooks/useRecordSave';
 import { useRemoveDraft } from '@/hooks/useRemoveDraft';
 import { checkChanges } from '@/lib/formChanges';
 import { takesLocation } from '@/lib/recordLife';
+import { waitForNextFrame } from '@/lib/scheduling';
 
 // A local save usually ends sooner, and showing its spinner would render the form twice more.
 const SAVING_DELAY_MS = 300;
@@ -73,6 +74,8 @@ export function useRecordForm(options) {
 			const locate = takesLocation(entity) && (isNew || relocate);
 			await keeper.closeWith(() => write([{ ...own, opened }, ...others], { locate }));
 			toast(t('forms.saved'));
+			// Otherwise the toast is batched with the much slower render of the next screen.
+			await waitForNextFrame();
 			await afterwards(own.record);
 		});
 

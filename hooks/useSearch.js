@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { CHUNK_SIZE, forEachInChunks } from '@/lib/chunks';
+import { CHUNK_SIZE, forEachInChunks } from '@/lib/scheduling';
 import { search, searchEntryOf } from '@/lib/search';
 
 // Lets the screen that shows the options finish rendering first.

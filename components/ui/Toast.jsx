@@ -9,6 +9,8 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 const ABOVE_MAIN_ACTION = 148;
 const ABOVE_SAVE_BAR = 80;
+// On Android the library animates on the JavaScript thread, which is busy rendering the next screen.
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const config = {
 	note: ({ text1, props, isVisible }) =>
@@ -46,6 +48,7 @@ export function ToastHost() {
 			type="note"
 			position="bottom"
 			swipeable={false}
+			animationConfig={NO_ANIMATION}
 			bottomOffset={bottom + Math.max(ABOVE_MAIN_ACTION, keyboardHeight + ABOVE_SAVE_BAR)}
 		/>
 	);

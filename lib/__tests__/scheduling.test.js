@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { CHUNK_SIZE, forEachInChunks } from '../chunks.js';
+import { CHUNK_SIZE, forEachInChunks } from '../scheduling.js';
 
 const ITEMS = Array.from({ length: 2 * CHUNK_SIZE + 1 }, (_, index) => index);
 
