@@ -18,10 +18,13 @@ export function createBuckets(storage, prefix) {
 	/** A Map from each of `names` to its parts, read from storage. */
 	async function readParts(names) {
 		const heads = await readKeys(names.map(headKey));
-		const keysOf = (name) => partKeys(name, Number(heads.get(headKey(name)) ?? 0));
-		const texts = await readKeys(names.flatMap(keysOf));
-		const partAt = (key) => ({ items: JSON.parse(texts.get(key)), length: texts.get(key).length });
-		return new Map(names.map((name) => [name, keysOf(name).map(partAt)]));
+		const getPartKeys = (name) => partKeys(name, Number(heads.get(headKey(name)) ?? 0));
+		const texts = await readKeys(names.flatMap(getPartKeys));
+		const parsePart = (key) => ({
+			items: JSON.parse(texts.get(key)),
+			length: texts.get(key).length,
+		});
+		return new Map(names.map((name) => [name, getPartKeys(name).map(parsePart)]));
 	}
 
 	async function load(names) {

@@ -68,10 +68,10 @@ export function householdReader({ rules, villages, registeredOn }, table) {
 		dates: { monthFirst: table.rows.some(({ cells }) => cell.isMonthFirst(cells.registeredOn)) },
 		registeredOn,
 	};
-	const pass = (entity, input) => cell.passSchema(getCompiledSchema(entity, rules), input);
+	const parseRecord = (entity, input) => cell.passSchema(getCompiledSchema(entity, rules), input);
 	return (cells) => {
-		const household = pass('household', householdOf(cells, known));
-		const member = pass('member', memberOf(cells, household, known));
+		const household = parseRecord('household', householdOf(cells, known));
+		const member = parseRecord('member', memberOf(cells, household, known));
 		return { household, member, key: householdKey(household), nameKey: spellingKey(member.name) };
 	};
 }

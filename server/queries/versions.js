@@ -10,11 +10,11 @@ function buildTargetSql(target) {
 	const columnNames = [...columns.map(({ column }) => column), ...Object.keys(extras)];
 	const assignments = columnNames.map((column) => `${column} = excluded.${column}`);
 	return `${target} AS (
-		INSERT INTO ${name} (${columnNames})
-		SELECT fields.*, ${Object.values(extras)}
-		FROM versions, jsonb_to_record(record) AS fields(${definitions})
+		INSERT INTO ${name} (${columnNames.join(', ')})
+		SELECT fields.*, ${Object.values(extras).join(', ')}
+		FROM versions, jsonb_to_record(record) AS fields(${definitions.join(', ')})
 		WHERE versions.target = '${target}'
-		${operation === 'upsert' ? `ON CONFLICT (id) DO UPDATE SET ${assignments}` : ''}
+		${operation === 'upsert' ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}` : ''}
 	)`;
 }
 
@@ -35,8 +35,9 @@ export function saveVersions(db, { projectId, userId }, versions) {
 		return { seq, entity, action, changeId, target, record };
 	});
 	const targets = unique(rows.map(({ target }) => target)).filter(Boolean);
+	const tableExpressions = [VERSIONS_SQL, ...targets.map(buildTargetSql)];
 	return db.query(
-		`WITH ${[VERSIONS_SQL, ...targets.map(buildTargetSql)]}
+		`WITH ${tableExpressions.join(', ')}
 		INSERT INTO audit_log (project_id, user_id, seq, entity, action, change_id, record_id, at, record)
 		SELECT $1, $2, seq, entity, action, "changeId", (record ->> 'id')::uuid,
 			(record ->> 'updatedAt')::timestamptz, record

@@ -15,7 +15,7 @@ export const PAGE_SIZE = 50;
 // A row only counts these, and one page of them could hold thousands of names.
 const MEMBER_LISTS = ['memberIds', 'presentMemberIds'];
 
-const oneOf = (codes) => allowEmpty(z.enum(codes, 'unknown_option'));
+const buildOptionalEnum = (codes) => allowEmpty(z.enum(codes, 'unknown_option'));
 
 const pageQuery = z.object({
 	village: allowEmpty(idSchema),
@@ -26,8 +26,11 @@ const pageQuery = z.object({
 			.transform(Number),
 	),
 });
-const queueQuery = pageQuery.extend({ entity: oneOf(ACTIVITY_NAMES), tool: oneOf(TOOL_CODES) });
-const retiredQuery = pageQuery.extend({ entity: oneOf(ENTITY_NAMES) });
+const queueQuery = pageQuery.extend({
+	entity: buildOptionalEnum(ACTIVITY_NAMES),
+	tool: buildOptionalEnum(TOOL_CODES),
+});
+const retiredQuery = pageQuery.extend({ entity: buildOptionalEnum(ENTITY_NAMES) });
 
 function loadPage({ pool }, caller, list, { village, ...filter }) {
 	const villageIds = selectVillageIds(caller, village);
