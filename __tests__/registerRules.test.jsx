@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 
 import { aGroup } from '@/dev/records';
 import ruleMessages from '@/locales/en/errors/rules';
 import { openStore } from '@/offline/store';
 
-import { choose, press, type } from './support/gestures';
+import { choose, press, toggleCheckbox, type } from './support/gestures';
 import { renderApp, startApi, visit } from './support/renderApp';
 
 const AGE_LABEL = 'Age or birth year';
@@ -22,11 +22,6 @@ async function renderWithGroup(role = 'worker') {
 	const { user } = api[role];
 	const store = await openStore({ ...device, clock: Date, user, project: api.project });
 	return { ...group, store };
-}
-
-async function toggleCheckbox(name) {
-	const checkbox = await screen.findByRole('checkbox', { name });
-	await act(async () => fireEvent.press(checkbox));
 }
 
 async function openDraft(store, entity, values) {

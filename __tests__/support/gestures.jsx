@@ -12,6 +12,9 @@ export const press = (name) => tap('button', name);
 /** Taps the chip or option with this name. */
 export const choose = (name) => tap('radio', name);
 
+/** Taps the checkbox whose accessible name matches `name`. */
+export const toggleCheckbox = (name) => tap('checkbox', name);
+
 /** Replaces the text of the field with this label. */
 export async function type(label, text) {
 	const input = await screen.findByLabelText(label);
