@@ -55,15 +55,17 @@ function endPicking(store, draft, name) {
 }
 
 /**
- * Puts a picture taken while Android had closed the app into the draft that last opened the camera,
- * and gives that draft's id.
+ * Puts a picture taken while Android had closed the app into the draft that last opened the camera.
+ * Returns `{ storyId, photoName }`, or null if no draft was waiting for a photo. `photoName` is null
+ * if the picker's result was lost with the process.
  */
 export async function recoverPhoto({ store, photos }) {
 	const [last, ...older] = (await store.drafts())
 		.filter(({ values }) => values.pickingSince)
 		.sort((a, b) => b.values.pickingSince - a.values.pickingSince);
 	if (!last) return null;
-	await endPicking(store, last, await photos.recover());
+	const photoName = await photos.recover();
+	await endPicking(store, last, photoName);
 	for (const draft of older) await endPicking(store, draft, null);
-	return last.id;
+	return { storyId: last.id, photoName };
 }

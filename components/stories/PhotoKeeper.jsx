@@ -8,11 +8,9 @@ import { useWorkspace } from '@/context/WorkspaceProvider';
 import { keepPhotosTidy, recoverPhoto } from '@/lib/photoFiles';
 import { editHref } from '@/lib/routes';
 
-/** The picker's pending result. There is none if Android killed the process, so the user is told. */
-async function recoverPendingPhoto(photos) {
-	const name = await photos.recover();
-	if (!name) toast(i18n.t('tools.story.noPendingPhoto'), 'danger');
-	return name;
+function reopenStory({ storyId, photoName }) {
+	if (!photoName) toast(i18n.t('tools.story.noPendingPhoto'), 'danger');
+	router.navigate(editHref('story', { id: storyId }));
 }
 
 /** Reopens a story that Android closed behind the camera, and deletes photos that no story kept. */
@@ -20,8 +18,8 @@ export function PhotoKeeper() {
 	const { store } = useWorkspace();
 	const { storage, photos } = useDevice();
 	useEffect(() => {
-		recoverPhoto({ store, photos: { recover: () => recoverPendingPhoto(photos) } }).then(
-			(id) => id && router.navigate(editHref('story', { id })),
+		recoverPhoto({ store, photos }).then(
+			(recovery) => recovery && reopenStory(recovery),
 			() => toast(i18n.t('tools.story.notRecovered'), 'danger'),
 		);
 		return keepPhotosTidy({ store, storage, photos });

@@ -60,6 +60,7 @@ test('a picture taken while the app was closed joins the draft that asked last, 
 	const values = { id: 'other', photoPaths: [], pickingSince: 1 };
 	await phone.store.putDraft({ id: 'other', entity: 'story', values, opened: null });
 	await draft({ pickingSince: 2 });
-	assert.deepEqual([await recoverPhoto(phone), await recoverPhoto(phone)], [story.id, null]);
+	assert.deepEqual(await recoverPhoto(phone), { storyId: story.id, photoName: 'b.jpg' });
+	assert.equal(await recoverPhoto(phone), null);
 	assert.deepEqual((await phone.store.getDraft(story.id)).values.photoPaths, ['a.jpg', 'b.jpg']);
 });
