@@ -29,6 +29,9 @@ const config = {
 
 /** Says briefly that something happened. Bad news (`danger`) stays longer. */
 export function toast(message, tone = 'success') {
+	// `show` clears the previous toast's timer only after rendering. If that timer expired first, it
+	// would hide the new toast. `hide` clears it synchronously.
+	Toast.hide();
 	Toast.show({
 		type: 'note',
 		text1: message,
