@@ -11,7 +11,13 @@ const NO_REACT = {
 	regex: '^(react|expo|nativewind|@expo|@react-native|@tanstack|@/)',
 	message: 'Node runs this code too: no React, no Expo, and relative imports.',
 };
-const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const NO_DATE_FNS_INDEX = {
+	name: 'date-fns',
+	message: "Import from 'date-fns/<function>': the index loads every function of the package.",
+};
+const forbid = (...patterns) => ({
+	'no-restricted-imports': ['error', { patterns, paths: [NO_DATE_FNS_INDEX] }],
+});
 
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on the phone, lacks this.';
 const HERMES_RULES = {

@@ -1,4 +1,8 @@
-import { addMonths, differenceInCalendarMonths, format, isExists, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { format } from 'date-fns/format';
+import { isExists } from 'date-fns/isExists';
+import { parseISO } from 'date-fns/parseISO';
 
 const dayFormats = new Map();
 

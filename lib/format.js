@@ -1,6 +1,7 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
+import { parseISO } from 'date-fns/parseISO';
 
 /** What stands in place of a value that is not there. */
 export const NO_VALUE = '–';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 import pino from 'pino';
 
 import { codeIn } from './support/mail.js';

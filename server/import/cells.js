@@ -1,5 +1,7 @@
 /** Readers of one cell's text. What they return still has to pass the record's schema. */
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 import { foldText, tidyLine } from '../../lib/text.js';
 import { firstProblem } from '../../schemas/rules.js';

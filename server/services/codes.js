@@ -2,7 +2,8 @@
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { add, subHours } from 'date-fns';
+import { add } from 'date-fns/add';
+import { subHours } from 'date-fns/subHours';
 
 import { CODE_DIGITS } from '../../schemas/passwords.js';
 import { inTransaction } from '../database.js';
