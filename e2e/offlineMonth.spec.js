@@ -1,6 +1,7 @@
 import { recentMonths } from '../dev/seed/index.js';
 import { expect, test } from './support/fixtures.js';
 import { fillCollective, fillHousehold, fillRecordFields, saveForm } from './support/forms.js';
+import { readStoredText } from './support/storage.js';
 
 const [MONTH] = recentMonths(Date, 1).months;
 const YEAR = Number(MONTH.slice(0, 4));
@@ -114,6 +115,8 @@ test('a month done with no signal survives a reopening and ends in PostgreSQL', 
 	await phone.goOffline();
 	await register(phone);
 	await enterMonth(phone);
+	// A change has `heldIn` until its location is stored, and a restart would send it without one.
+	await expect.poll(() => readStoredText(page)).not.toContain('heldIn');
 
 	await page.goto('/');
 	for (const text of ['7 unsynced records', '1 of 1 group', '2 of 2 households', '1 of 1 person']) {
