@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,13 +21,8 @@ function FieldError({ error }) {
 	);
 }
 
-/**
- * The frame of every field: its label, a `hint`, the control with anything `beside` it, its error,
- * and anything `below`. `children({ value, onChange, onBlur, invalid })` draws the control.
- * `optional` is said in the label, unless it is `'unsaid'`. A control that is taller than the screen
- * takes `errorAbove`.
- */
-export function Field({
+// Memoized, because `handleSubmit` re-renders every `useController`, even if nothing has changed.
+const FieldLayout = memo(function FieldLayout({
 	name,
 	label,
 	optional,
@@ -37,12 +32,13 @@ export function Field({
 	errorAbove,
 	className,
 	children,
+	value,
+	error,
+	onChange,
+	onBlur,
 }) {
 	const { t } = useTranslation();
 	const { places } = useFormParts();
-	const { field, fieldState } = useController({ name });
-	const { value, onChange, onBlur } = field;
-	const error = fieldState.error?.message ? fieldState.error : null;
 	const notePlace = useCallback((view) => places.setFrame(name, view), [places, name]);
 	const message = error && <FieldError error={error} />;
 	const control = children({ value, onChange, onBlur, invalid: error !== null });
@@ -72,4 +68,17 @@ export function Field({
 			{below}
 		</View>
 	);
+});
+
+/**
+ * The frame of every field: its label, a `hint`, the control with anything `beside` it, its error,
+ * and anything `below`. `children({ value, onChange, onBlur, invalid })` draws the control.
+ * `optional` is said in the label, unless it is `'unsaid'`. A control that is taller than the screen
+ * takes `errorAbove`.
+ */
+export function Field(props) {
+	const { field, fieldState } = useController({ name: props.name });
+	const { value, onChange, onBlur } = field;
+	const error = fieldState.error?.message ? fieldState.error : null;
+	return <FieldLayout {...props} value={value} error={error} onChange={onChange} onBlur={onBlur} />;
 }
