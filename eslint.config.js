@@ -15,8 +15,16 @@ const NO_DATE_FNS_INDEX = {
 	name: 'date-fns',
 	message: "Import from 'date-fns/<function>': the index loads every function of the package.",
 };
+const NO_UNGUARDED_MUTATION = {
+	name: '@tanstack/react-query',
+	importNames: ['useMutation'],
+	message: 'Use useGuardedMutation: with useMutation, a double tap runs the mutation twice.',
+};
 const forbid = (...patterns) => ({
-	'no-restricted-imports': ['error', { patterns, paths: [NO_DATE_FNS_INDEX] }],
+	'no-restricted-imports': [
+		'error',
+		{ patterns, paths: [NO_DATE_FNS_INDEX, NO_UNGUARDED_MUTATION] },
+	],
 });
 
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on the phone, lacks this.';

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { toast } from '@/components/ui/Toast';
 import { useDevice } from '@/context/DeviceProvider';
 import { useFormat } from '@/hooks/useFormat';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import { StoreError } from '@/offline/errors';
 
 /**
@@ -25,5 +24,8 @@ export function useAddPhoto({ getValues, setValue, keepDraft }) {
 		}
 	}
 
-	return useMutation({ mutationFn: add, onError: (error) => toast(format.error(error), 'danger') });
+	return useGuardedMutation({
+		mutationFn: add,
+		onError: (error) => toast(format.error(error), 'danger'),
+	});
 }

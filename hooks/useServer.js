@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useSession } from '@/context/SessionProvider';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 
 /** A query of `read(client)`, asked again each time that its screen comes into view. */
 export function useServerQuery(key, read, options) {
@@ -35,7 +36,7 @@ export function useServerPages(key, read, { itemsOf, nextOf, ...options }) {
 export function useServerMutation(write, options) {
 	const { client } = useSession();
 	const queryClient = useQueryClient();
-	return useMutation({
+	return useGuardedMutation({
 		mutationFn: (input) => write(client, input),
 		onSettled: () => {
 			queryClient.invalidateQueries({ queryKey: ['server'] });

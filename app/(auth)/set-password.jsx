@@ -16,10 +16,8 @@ function CodeRequest({ form }) {
 	const format = useFormat();
 	const request = useServerMutation(requestCode);
 
-	async function ask() {
-		if (!request.isPending && (await form.trigger('email'))) {
-			request.mutate({ email: form.getValues('email') });
-		}
+	async function sendRequest() {
+		if (await form.trigger('email')) request.mutate({ email: form.getValues('email') });
 	}
 	return (
 		<>
@@ -28,7 +26,7 @@ function CodeRequest({ form }) {
 				icon="email-outline"
 				label={t('account.askForCode')}
 				busy={request.isPending}
-				onPress={ask}
+				onPress={sendRequest}
 			/>
 			{request.isSuccess && <Banner tone="success" message={t('account.codeSent')} />}
 			{request.isError && <Banner tone="danger" message={format.error(request.error)} />}

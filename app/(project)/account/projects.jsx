@@ -33,7 +33,7 @@ function ProjectCard({ project, switching }) {
 	const isOpen = project.id === useSetup().project.id;
 	const start = t('account.projects.from', { date: format.date(project.activeFrom) });
 	return (
-		<Card onPress={isOpen ? undefined : () => !switching.isPending && switching.mutate(project)}>
+		<Card onPress={isOpen ? undefined : () => switching.mutate(project)}>
 			<Text variant="heading">{project.name}</Text>
 			<Text variant="muted">{joinParts(format.choice('role', project.role), start)}</Text>
 			{isOpen ? (

@@ -21,7 +21,6 @@ export default function ReviewItemScreen() {
 	const can = (action) => Boolean(item) && canReview(action, item.record);
 
 	function act(action, comment) {
-		if (decision.isPending) return;
 		decision.mutate({ action, record: item.record, comment }, { onSuccess: goBack });
 	}
 
