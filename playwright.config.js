@@ -7,7 +7,6 @@ export default defineConfig({
 	testMatch: '*.spec.{js,mjs}',
 	globalSetup: './e2e/support/webExport.js',
 	forbidOnly: Boolean(process.env.CI),
-	retries: process.env.CI ? 1 : 0,
 	workers: 2,
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
