@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './e2e/support/chromium.js';
+import { CHROMIUM_ARGS } from './e2e/support/chromiumArgs.js';
 
 export default defineConfig({
 	testDir: process.env.SPEC_DIR ?? 'e2e',
@@ -10,6 +11,9 @@ export default defineConfig({
 	workers: 2,
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
-	reporter: 'list',
-	use: { launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+	use: {
+		launchOptions: { ...launchOptions(), args: CHROMIUM_ARGS },
+		actionTimeout: 20_000,
+		screenshot: 'only-on-failure',
+	},
 });
